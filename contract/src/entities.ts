@@ -115,6 +115,8 @@ export const topupDetail = z.enum([
   // Failed.
   'declined',
   'not_completed',
+  // Failed: it was being checked, and the admin settled it outside the app.
+  'closed_by_school',
 ]);
 export type TopupDetail = z.output<typeof topupDetail>;
 
