@@ -1,0 +1,105 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type Page } from 'playwright-core';
+import { expect, onTestFinished } from 'vitest';
+import type { Server } from './server';
+
+export const PHONE = { width: 390, height: 844 };
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const LOCAL_HOSTS = ['localhost', '127.0.0.1'];
+
+/** Undefined leaves it to Playwright's own download. */
+function findChromium() {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  return (
+    process.env.CHROMIUM_PATH ??
+    folders
+      .flatMap(folder => NAMES.map(name => path.join(folder, name)))
+      .find(existsSync)
+  );
+}
+
+export interface PageOptions {
+  path?: string;
+  locale?: string;
+  timezoneId?: string;
+  /** A y4m or mjpeg file for the camera to show. Without one, the camera is refused. */
+  cameraFile?: string;
+  webgl?: boolean;
+  /** Runs before the app is first loaded. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+/**
+ * Opens the app at phone size, for the running test. That test fails if the
+ * page throws, breaks its content security policy or calls another host.
+ */
+export async function openPage(
+  server: Server,
+  {
+    path: address = '/',
+    locale = 'en-GB',
+    timezoneId = 'Europe/Paris',
+    cameraFile,
+    webgl = true,
+    prepare,
+  }: PageOptions = {},
+) {
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: [
+      webgl ? '--enable-unsafe-swiftshader' : '--disable-3d-apis',
+      '--use-fake-device-for-media-stream',
+      ...(cameraFile
+        ? [`--use-file-for-fake-video-capture=${cameraFile}`]
+        : ['--deny-permission-prompts']),
+    ],
+  });
+  const faults: string[] = [];
+  onTestFinished(async () => {
+    await browser.close();
+    expect(faults).toEqual([]);
+  });
+
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: PHONE,
+    locale,
+    timezoneId,
+    permissions: cameraFile ? ['camera'] : [],
+  });
+  context.setDefaultTimeout(25_000);
+  context.on('weberror', error =>
+    faults.push(`Page error: ${error.error().stack}`),
+  );
+  context.on('console', message => {
+    if (message.text().includes('Content Security Policy'))
+      faults.push(message.text());
+  });
+  await context.route(
+    url =>
+      url.protocol.startsWith('http') && !LOCAL_HOSTS.includes(url.hostname),
+    route => {
+      faults.push(`Request left localhost: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(address);
+  return page;
+}
+
+// Screens under the top one stay in the page, hidden, so these skip what cannot be seen.
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true }).first();
+export const see = (page: Page, words: string | RegExp) =>
+  text(page, words).waitFor();
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const input = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const tab = (page: Page, name: string) =>
+  page.getByRole('tab', { name });

@@ -1,0 +1,18 @@
+import { afterAll, beforeAll } from 'vitest';
+import { startServer, type Server } from './server';
+
+export * from './api';
+export * from './browser';
+export * from './capture';
+export * from './server';
+export * from './signIn';
+
+/** One demo for the tests of a file. Its fields are set once they begin. */
+export function demoServer() {
+  const server = {} as Server;
+  beforeAll(async () => {
+    Object.assign(server, await startServer());
+  });
+  afterAll(() => server.stop?.());
+  return server;
+}

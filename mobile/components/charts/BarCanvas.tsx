@@ -1,0 +1,3 @@
+export { default as BarCanvas } from './SkiaBars';
+
+export const canDraw = (): boolean => true;

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface OpenQuestion extends Question {
+  answer: (confirmed: boolean) => void;
+}
+
+export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({
+  question: null,
+}));
+
+/** Asks in a dialog. React Native's own Alert does nothing on the web. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useQuestion.getState().question?.answer(false);
+  return new Promise(resolve => {
+    const answer = (confirmed: boolean): void => {
+      useQuestion.setState({ question: null });
+      resolve(confirmed);
+    };
+    useQuestion.setState({ question: { ...question, answer } });
+  });
+}

@@ -1,0 +1,8 @@
+export interface PickedFile {
+  name: string;
+  bytes: ArrayBuffer;
+}
+
+export interface ReceivedFile extends PickedFile {
+  mediaType: string;
+}

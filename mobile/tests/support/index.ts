@@ -1,0 +1,4 @@
+export * from './app';
+export * from './device';
+export * from './fakeServer';
+export * from './samples';

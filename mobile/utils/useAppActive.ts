@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** False while the app is in the background, or its browser tab is hidden. */
+export function useAppActive(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState !== 'background',
+  );
+}
+
+/** Whether the user can see the calling screen now. */
+export function useScreenVisible(): boolean {
+  const focused = useIsFocused();
+  return useAppActive() && focused;
+}
