@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
@@ -23,14 +23,17 @@ const toUtc = (date: LocalDate): Date => new Date(`${date}T00:00:00Z`);
 const fromUtc = (instant: number): LocalDate =>
   new Date(instant).toISOString().slice(0, 10);
 
+function wallClock(instant: number | string, timezone: string): string {
+  const date = new Date(instant);
+  const offsetMs = tzOffset(timezone, date) * MINUTE_MS;
+  return new Date(date.getTime() + offsetMs).toISOString();
+}
+
 export function localDateAt(
   instant: number | string,
   timezone: string,
 ): LocalDate {
-  const local = new TZDate(new Date(instant), timezone);
-  return fromUtc(
-    Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()),
-  );
+  return wallClock(instant, timezone).slice(0, 10);
 }
 
 /** `HH:MM` on the school's clock. */
@@ -38,7 +41,7 @@ export function localTimeAt(
   instant: number | string,
   timezone: string,
 ): string {
-  return format(new TZDate(new Date(instant), timezone), 'HH:mm');
+  return wallClock(instant, timezone).slice(11, 16);
 }
 
 export function shiftDays(date: LocalDate, days: number): LocalDate {
@@ -62,6 +65,14 @@ export function monthRange(date: LocalDate, offset = 0): DateRange {
     from: fromUtc(Date.UTC(year, month, 1)),
     to: fromUtc(Date.UTC(year, month + 1, 0)),
   };
+}
+
+/** The same day of another month. A month's last day stays its last. */
+export function shiftMonths(date: LocalDate, months: number): LocalDate {
+  const target = monthRange(date, months);
+  const sameDay = target.from.slice(0, 8) + date.slice(8);
+  const isLast = date === monthRange(date).to;
+  return isLast || sameDay > target.to ? target.to : sameDay;
 }
 
 /** The day, week (from Monday) or month that holds `date`. */

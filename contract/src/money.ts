@@ -9,6 +9,7 @@ export const DEFAULT_LOW_THRESHOLD = 1000;
 const AMOUNT_MAX = 10_000_000;
 
 const minorUnits = z.int(failsWith('amount_not_integer'));
+const zeroOrMore = minorUnits.min(0, failsWith('amount_negative'));
 const positive = minorUnits.min(1, failsWith('amount_not_positive'));
 
 export const anyAmount = positive.max(
@@ -22,9 +23,14 @@ export const counterAmount = positive.max(
 export const onlineAmount = minorUnits
   .min(TOPUP_MIN, failsWith('topup_range'))
   .max(TOPUP_MAX, failsWith('topup_range'));
-export const thresholdAmount = minorUnits
-  .min(0, failsWith('amount_negative'))
-  .max(TOPUP_MAX, failsWith('amount_over_limit'));
+export const thresholdAmount = zeroOrMore.max(
+  TOPUP_MAX,
+  failsWith('amount_over_limit'),
+);
+export const openingAmount = zeroOrMore.max(
+  AMOUNT_MAX,
+  failsWith('amount_too_large'),
+);
 
 export type ParsedAmount = { amount: number } | { error: ErrorCode };
 

@@ -211,7 +211,8 @@ export const officeRoutes = {
   importStudents: {
     method: 'POST',
     path: '/students/import',
-    summary: 'Import a list, whole or not at all. `dryRun` previews it',
+    summary:
+      'Import a list; with any problem, nothing is imported. `dryRun` previews it',
     audience: 'admin',
     query: z.object({
       dryRun: field.flag.default(false),
