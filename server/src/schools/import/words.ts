@@ -1,0 +1,55 @@
+const en = {
+  column: {
+    externalId: 'Student ID',
+    firstName: 'First name',
+    lastName: 'Last name',
+    className: 'Class',
+    cardCode: 'Card code',
+    openingBalance: 'Opening balance',
+  },
+  badValue: (column: string, value: string, cause: string) =>
+    value ? `${column} "${value}": ${cause}` : `${column}: ${cause}`,
+  quotes: 'A quotation mark is not closed, or stands inside a value',
+  extraCells:
+    'This row has more cells than the header. Put a value that holds the separator in quotes',
+  oneName: (name: string) =>
+    `Write "${name}" as "Last name, First name", or give each its own column`,
+  roundedId: (id: string) =>
+    `A spreadsheet has rounded the id to ${id}. Export the list again, with ids as text`,
+  repeatedId: (id: string, line: number) =>
+    `The id ${id} is also on line ${line}`,
+  repeatedCard: (card: string) => `The card ${card} belongs to another student`,
+  lostZeros: (id: string, known: string) =>
+    `This student is known as ${known}, not ${id}. A spreadsheet may have dropped the zeros: correct the id`,
+  nameChanged: (id: string, known: string, given: string) =>
+    `The id ${id} belongs to ${known}, but this row says ${given}. Confirm the change of name, or correct the id`,
+};
+
+const fr: typeof en = {
+  column: {
+    externalId: 'Identifiant',
+    firstName: 'Prénom',
+    lastName: 'Nom',
+    className: 'Classe',
+    cardCode: 'Code de carte',
+    openingBalance: 'Solde initial',
+  },
+  badValue: (column, value, cause) =>
+    value ? `${column} « ${value} » : ${cause}` : `${column} : ${cause}`,
+  quotes: 'Un guillemet n’est pas refermé, ou se trouve dans une valeur',
+  extraCells:
+    'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets toute valeur qui contient le séparateur',
+  oneName: name =>
+    `Écrivez « ${name} » sous la forme « Nom, Prénom », ou sur deux colonnes`,
+  roundedId: id =>
+    `Un tableur a arrondi l’identifiant en ${id}. Exportez à nouveau la liste, avec les identifiants en texte`,
+  repeatedId: (id, line) =>
+    `L’identifiant ${id} figure aussi à la ligne ${line}`,
+  repeatedCard: card => `La carte ${card} appartient à un autre élève`,
+  lostZeros: (id, known) =>
+    `Cet élève a l’identifiant ${known}, et non ${id}. Un tableur a pu retirer les zéros : corrigez l’identifiant`,
+  nameChanged: (id, known, given) =>
+    `L’identifiant ${id} est celui de ${known}, mais cette ligne indique ${given}. Confirmez le changement de nom ou corrigez l’identifiant`,
+};
+
+export const words = { en, fr };
