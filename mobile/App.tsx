@@ -31,6 +31,7 @@ export function App(): ReactNode {
 
   return (
     <SafeAreaProvider>
+      {/* eslint-disable-next-line react/style-prop-object -- here it names a theme */}
       <StatusBar style="dark" />
       <View role="main" style={layout.page}>
         <ErrorBoundary>{ready && <Navigation />}</ErrorBoundary>

@@ -22,10 +22,11 @@ function launch(args: string[], env: Record<string, string>) {
     env: { ...process.env, DATABASE_URL: undefined, ...env },
   });
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', chunk => {
-      output += chunk;
-    });
+  const record = (chunk: Buffer) => {
+    output += chunk;
+  };
+  child.stdout.on('data', record);
+  child.stderr.on('data', record);
   return { child, closed: once(child, 'close'), output: () => output };
 }
 

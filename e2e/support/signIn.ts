@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
-import { auth } from '../../mobile/locales/auth';
-import { common } from '../../mobile/locales/common';
+import { auth } from '@cafeteria/mobile/locales/auth';
+import { common } from '@cafeteria/mobile/locales/common';
 import {
   EMAILED_CODE,
   newSession,

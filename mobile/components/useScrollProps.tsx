@@ -17,11 +17,11 @@ const styles = StyleSheet.create({
 export function useScrollProps(queries: Query<unknown>[]): ScrollViewProps {
   const [refreshing, setRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  const refresh = async (): Promise<void> => {
     setRefreshing(true);
     await Promise.all(queries.map(query => query.refetch()));
     setRefreshing(false);
-  }
+  };
 
   const common: ScrollViewProps = {
     contentContainerStyle: [layout.column, styles.content],

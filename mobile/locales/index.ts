@@ -8,6 +8,7 @@ import { common } from './common';
 import { entries } from './entries';
 import { office } from './office';
 import { parent } from './parent';
+import { privacy } from './privacy';
 import { staff } from './staff';
 import { student } from './student';
 import { topup } from './topup';
@@ -19,6 +20,7 @@ const wordsIn = (language: Language) => ({
   entries: entries[language],
   office: office[language],
   parent: parent[language],
+  privacy: privacy[language],
   staff: staff[language],
   student: student[language],
   topup: topup[language],

@@ -13,7 +13,7 @@ interface StudentTabParams {
 
 interface AuthParams {
   SignIn: undefined;
-  Code: { challengeId: string };
+  Code: { challengeId: string } | undefined;
   Register: undefined;
   ForgotPassword: undefined;
   ResetPassword: { token?: string } | undefined;

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactNode } from 'react';
+import { useCallback, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabIcon } from '../components/icons/TabIcon';
+import { useAlerts } from '../context/useAlerts';
 import { useUser } from '../context/useUser';
 import { colors, textColors } from '../styles/colors';
 import { fonts } from '../styles/type';
+import { useAppNavigation } from '../utils/useAppNavigation';
 import { flowFor } from './flows';
 
 const BAR_HEIGHT = 58;
@@ -20,7 +22,15 @@ const iconNamed = (name: string) =>
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { tabs } = flowFor(useUser());
+  const navigation = useAppNavigation();
+  const user = useUser();
+  const { tabs } = flowFor(user);
+  const openChild = useCallback(
+    (studentId: string) => navigation.push('ChildDetail', { studentId }),
+    [navigation],
+  );
+  useAlerts(user.role === 'parent' && user.notificationsEnabled, openChild);
+
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -31,21 +31,21 @@ export function DateRangeDialog({
   const [range, setRange] = useState(value);
   const [firstTap, setFirstTap] = useState<LocalDate | null>(null);
 
-  function pick(day: LocalDate): void {
+  const pick = (day: LocalDate): void => {
     const other = firstTap ?? day;
     setRange(day < other ? { from: day, to: other } : { from: other, to: day });
     setFirstTap(firstTap ? null : day);
-  }
+  };
 
-  function lookOf(day: LocalDate): DayLook | undefined {
+  const lookOf = (day: LocalDate): DayLook | undefined => {
     if (!range || day < range.from || day > range.to) return undefined;
     return { tone: 'blue', selected: day === range.from || day === range.to };
-  }
+  };
 
-  function apply(): void {
+  const apply = (): void => {
     if (range) onChange(range);
     onClose();
-  }
+  };
 
   return (
     <Dialog title={t('common.calendar.chooseDates')} onClose={onClose}>

@@ -1,5 +1,5 @@
 import { monthRange, shiftDays, type LocalDate } from '@cafeteria/contract';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -150,10 +150,13 @@ function Header(): ReactNode {
 const THEME = { weekVerticalMargin: 1 };
 
 /** The library's own header and days are English only, and have no roles on the web. */
-export default function MonthGrid(props: MonthGridProps): ReactNode {
-  const { month } = props;
+export default function MonthGrid({
+  month,
+  ...rest
+}: MonthGridProps): ReactNode {
+  const grid = useMemo(() => ({ month, ...rest }), [month, rest]);
   return (
-    <GridContext value={props}>
+    <GridContext value={grid}>
       <Calendar
         key={monthRange(month).from}
         current={month}

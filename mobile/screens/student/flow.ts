@@ -1,4 +1,5 @@
 import type { Flow } from '../../models/flow';
+import { StudentHistory } from './StudentHistory';
 import { StudentHome } from './StudentHome';
 
 export const studentFlow: Flow = {
@@ -8,6 +9,12 @@ export const studentFlow: Flow = {
       path: 'home',
       label: 'student.tabs.home',
       icon: 'qrcode',
+    },
+    StudentHistory: {
+      component: StudentHistory,
+      path: 'history',
+      label: 'student.tabs.history',
+      icon: 'chart-simple',
     },
   },
 };

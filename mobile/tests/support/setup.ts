@@ -1,4 +1,4 @@
-/* eslint-disable global-require, @typescript-eslint/no-require-imports -- mock factories run before imports */
+/* eslint-disable @typescript-eslint/no-require-imports -- mock factories run before imports */
 import { resetApp } from './app';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
