@@ -21,12 +21,14 @@ interface FrameProps {
   onPress?: () => unknown;
   /** The first row of a card has no line above it. */
   first?: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
 export function RowFrame({
   onPress,
   first = false,
+  testID,
   children,
 }: FrameProps): ReactNode {
   const style = [layout.row, styles.row, !first && layout.divided];
@@ -34,6 +36,7 @@ export function RowFrame({
   return (
     <Pressable
       role="button"
+      testID={testID}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
@@ -42,7 +45,7 @@ export function RowFrame({
   );
 }
 
-interface Props extends Omit<FrameProps, 'children'> {
+interface Props extends Omit<FrameProps, 'children' | 'testID'> {
   title: string;
   subtitle?: string;
   value?: string;

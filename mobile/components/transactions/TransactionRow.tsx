@@ -1,48 +1,65 @@
-import {
-  transactionTitle,
-  type Transaction,
-  type TransactionStatus,
-  type TransactionType,
-} from '@cafeteria/contract';
+import { transactionTitle, type Transaction } from '@cafeteria/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TextColor, Tone } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { useAppNavigation } from '../../utils/useAppNavigation';
 import { useFormat } from '../../utils/useFormat';
-import type { IconName } from '../icons/Icon';
-import { RoundIcon } from '../icons/RoundIcon';
 import { RowFrame } from '../ListRow';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { EntryAmount, EntryIcon, STATUS_TONES } from './entryLook';
 
-const ICONS: Record<TransactionType, { name: IconName; tone: Tone }> = {
-  meal: { name: 'coffee', tone: 'orange' },
-  topup_online: { name: 'credit-card', tone: 'green' },
-  topup_counter: { name: 'plus', tone: 'green' },
-  refund: { name: 'corner-up-left', tone: 'purple' },
-  reversal: { name: 'rotate-ccw', tone: 'purple' },
-  chargeback: { name: 'alert-triangle', tone: 'red' },
-  transfer: { name: 'repeat', tone: 'blue' },
-  opening_balance: { name: 'flag', tone: 'blue' },
-};
+const styles = StyleSheet.create({ lines: { flex: 1, gap: 2 } });
 
-export const STATUS_TONES: Record<TransactionStatus, Tone> = {
-  pending: 'orange',
-  succeeded: 'green',
-  failed: 'red',
-  reversed: 'grey',
-};
+/** The status and what explains it. An ordinary entry has neither. */
+function Remarks({ entry }: { entry: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { type, status, detail, mealDate, pspReference, shortfall } = entry;
+  const notes = [
+    status === 'pending' &&
+      entry.paidByMe &&
+      detail &&
+      t(`topup.states.${detail}.title`),
+    status === 'failed' &&
+      t(
+        detail === 'declined' && entry.paidByMe
+          ? 'entries.declined'
+          : 'entries.notCredited',
+      ),
+    status === 'failed' &&
+      pspReference &&
+      t('entries.reference', { reference: pspReference }),
+    entry.originalId && t('entries.corrects'),
+    type === 'meal' &&
+      mealDate &&
+      mealDate !== entry.listedOn &&
+      t('entries.recordedLate', { date: format.date(mealDate, 'd MMM') }),
+  ].filter(note => typeof note === 'string');
+  if (status === 'succeeded' && shortfall === 0 && notes.length === 0)
+    return null;
 
-const styles = StyleSheet.create({
-  lines: { flex: 1, gap: 2 },
-  void: { textDecorationLine: 'line-through' },
-});
-
-function amountColor({ seq, amount }: Transaction): TextColor {
-  if (seq === null) return 'muted';
-  return amount > 0 ? 'green' : 'primary';
+  return (
+    <View style={[layout.wrap, { rowGap: 2 }]}>
+      {status !== 'succeeded' && (
+        <Tag label={format.labels.status[status]} tone={STATUS_TONES[status]} />
+      )}
+      {shortfall > 0 && (
+        <Tag
+          tone="red"
+          label={t('entries.shortfall', {
+            amount: format.money(shortfall, entry.currency),
+          })}
+        />
+      )}
+      {notes.map(note => (
+        <Text key={note} variant="caption" color="secondary">
+          {note}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 interface Props {
@@ -63,45 +80,33 @@ export const TransactionRow = memo(function TransactionRow({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { type, status, currency, balanceAfter, mealDate, listedOn } =
-    transaction;
+  const { type, method, currency, balanceAfter, listedOn } = transaction;
   const when = [
     showDate && format.date(listedOn, 'd MMM'),
     format.time(transaction.listedAt, transaction.timezone),
   ]
     .filter(Boolean)
     .join(', ');
-  const note =
-    (status === 'failed' && t('entries.notCredited')) ||
-    (type === 'reversal' && t('entries.corrects')) ||
-    (type === 'meal' &&
-      mealDate &&
-      mealDate !== listedOn &&
-      t('entries.recordedLate', { date: format.date(mealDate, 'd MMM') }));
+  const how =
+    method === 'balance'
+      ? type === 'meal' && !showDate && t('entries.fromBalance')
+      : format.labels.method[method];
 
   return (
     <RowFrame
+      testID="transaction-row"
       first={first}
       onPress={() =>
         navigation.navigate('Receipt', { transactionId: transaction.id })
       }
     >
-      <RoundIcon
-        {...ICONS[type]}
-        {...(status === 'failed' && { tone: 'grey' })}
-      />
+      <EntryIcon entry={transaction} />
       <View style={styles.lines}>
         <View style={layout.spread}>
           <Text variant="strong">
             {transactionTitle(transaction, format.language)}
           </Text>
-          <Text
-            variant="strong"
-            color={amountColor(transaction)}
-            style={status === 'failed' && styles.void}
-          >
-            {format.signedMoney(transaction.amount, currency)}
-          </Text>
+          <EntryAmount entry={transaction} />
         </View>
         {showStudent && (
           <Text variant="small" color="secondary">
@@ -110,9 +115,7 @@ export const TransactionRow = memo(function TransactionRow({
         )}
         <View style={layout.spread}>
           <Text variant="caption" color="muted">
-            {transaction.method === 'balance'
-              ? when
-              : `${when} · ${format.labels.method[transaction.method]}`}
+            {how ? `${when} · ${how}` : when}
           </Text>
           {balanceAfter !== null && (
             <Text variant="caption" color="muted">
@@ -122,21 +125,7 @@ export const TransactionRow = memo(function TransactionRow({
             </Text>
           )}
         </View>
-        {(status !== 'succeeded' || Boolean(note)) && (
-          <View style={layout.wrap}>
-            {status !== 'succeeded' && (
-              <Tag
-                label={format.labels.status[status]}
-                tone={STATUS_TONES[status]}
-              />
-            )}
-            {note ? (
-              <Text variant="caption" color="secondary">
-                {note}
-              </Text>
-            ) : null}
-          </View>
-        )}
+        <Remarks entry={transaction} />
       </View>
     </RowFrame>
   );

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextColor } from '../styles/colors';
+import { layout } from '../styles/layout';
+import { Icon, type IconName } from './icons/Icon';
+import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: 8 },
+  icon: { paddingTop: 2 },
+});
+
+interface Props {
+  icon: IconName;
+  text: string;
+  color?: TextColor;
+}
+
+/** A short line of text after a small icon. */
+export function Fact({ icon, text, color = 'secondary' }: Props): ReactNode {
+  return (
+    <View style={styles.fact}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={color} />
+      </View>
+      <Text variant="small" color={color} style={layout.fill}>
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-
-export function Home(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen title={t('parent.tabs.home')} />;
-}
