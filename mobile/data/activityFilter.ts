@@ -53,7 +53,9 @@ export function readFilter(
   const period = NAMED_PERIODS.find(each => each === params.period);
   const shown = child ? [child] : family;
   const calendar = calendarOf(shown);
-  const dayForHeadings = shown.every(each => each.today === calendar?.today) ? calendar?.today : undefined;
+  const dayForHeadings = shown.every(each => each.today === calendar?.today)
+    ? calendar?.today
+    : undefined;
   const range =
     period && calendar ? rangeOf(period, calendar) : validRange(params);
   const search = field.optionalLine(SEARCH_MAX).safeParse(params.q).data;
@@ -65,5 +67,14 @@ export function readFilter(
     q: search === '' ? undefined : search,
   };
   const narrowed = Object.values(query).some(value => value !== undefined);
-  return { child, kind, period, range, calendar, dayForHeadings, query, narrowed };
+  return {
+    child,
+    kind,
+    period,
+    range,
+    calendar,
+    dayForHeadings,
+    query,
+    narrowed,
+  };
 }

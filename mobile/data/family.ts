@@ -1,8 +1,4 @@
-import {
-  mealsCovered,
-  type Child,
-  type LocalDate,
-} from '@cafeteria/contract';
+import { mealsCovered, type Child, type LocalDate } from '@cafeteria/contract';
 
 export function isLow(child: Child): boolean {
   return child.status === 'active' && child.balance < child.lowThreshold;

@@ -20,7 +20,10 @@ export const topupForm: z.ZodType<TopupRequest, TopupFields> = typedRequest
   .transform((request): z.input<typeof routes.createTopup.body> => request)
   .pipe(routes.createTopup.body);
 
-export function fieldsOf(request: TopupRequest, language: Language): TopupFields {
+export function fieldsOf(
+  request: TopupRequest,
+  language: Language,
+): TopupFields {
   const typed = ({ studentId, amount }: z.output<typeof share>) => ({
     studentId,
     amount: formatDecimal(amount, language),

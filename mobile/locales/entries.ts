@@ -28,7 +28,8 @@ const en = {
     viewPayment: 'View the payment',
     original: 'View the original entry',
     correction: 'View the correction',
-    private: 'The receipt of an online payment goes only to the person who paid.',
+    private:
+      'The receipt of an online payment goes only to the person who paid.',
     shortfall:
       '{{amount}} of this had already been spent when it was taken back, and is still to be settled with the school.',
     fileName: 'receipt',

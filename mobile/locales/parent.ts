@@ -98,7 +98,8 @@ const en = {
     noMatch: 'Nothing matches',
     noMatchHint:
       'Try fewer filters. Search finds an exact amount, a receipt number or a payment reference.',
-    paidByMeHint: '“Paid by me” finds your online top-ups, not those made at the counter.',
+    paidByMeHint:
+      '“Paid by me” finds your online top-ups, not those made at the counter.',
     fileName: 'cafeteria-activity',
   },
   spending: {

@@ -36,7 +36,8 @@ const en = {
     discard: 'Drop this payment',
   },
   opening: 'Opening the secure payment page…',
-  noBrowser: 'The payment page could not be opened. Check that a browser is installed',
+  noBrowser:
+    'The payment page could not be opened. Check that a browser is installed',
   blocked:
     'Your browser blocked the payment page. Allow pop-ups for this site, then open it again.',
   payment: {
@@ -160,7 +161,8 @@ const fr: typeof en = {
     total: 'Total',
     reference: 'Référence du paiement',
     open: 'Ouvrir la page de paiement',
-    reopened: 'Payez sur la page qui s’est ouverte. Le résultat s’affichera ici.',
+    reopened:
+      'Payez sur la page qui s’est ouverte. Le résultat s’affichera ici.',
     receipt: 'Voir le reçu',
     receiptFor: 'Voir le reçu de {{name}}',
     newBalanceOf: 'Nouveau solde de {{name}}',

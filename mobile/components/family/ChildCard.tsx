@@ -28,8 +28,12 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
         first
         leading={<Avatar name={name} size={44} />}
         title={name}
-        subtitle={[child.className, child.schoolName].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('ChildDetail', { studentId: child.id })}
+        subtitle={[child.className, child.schoolName]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={() =>
+          navigation.navigate('ChildDetail', { studentId: child.id })
+        }
       />
       <View style={[layout.divided, styles.body]}>
         <View style={[layout.spread, styles.money]}>
@@ -39,7 +43,10 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
             </Text>
             <ChildTag child={child} />
           </View>
-          <TopUpButton child={child} variant={isLow(child) ? 'primary' : 'secondary'} />
+          <TopUpButton
+            child={child}
+            variant={isLow(child) ? 'primary' : 'secondary'}
+          />
         </View>
         <ChildFacts child={child} />
       </View>

@@ -34,7 +34,9 @@ function LastMeal({ child, onBlue }: Props): ReactNode {
   const { lastMeal, today, timezone } = child;
   const color = onBlue ? 'white' : undefined;
   if (!lastMeal)
-    return <Fact icon="coffee" color={color} text={t('parent.child.noMealYet')} />;
+    return (
+      <Fact icon="coffee" color={color} text={t('parent.child.noMealYet')} />
+    );
   if (lastMeal.localDate === today)
     return (
       <Fact
@@ -46,9 +48,16 @@ function LastMeal({ child, onBlue }: Props): ReactNode {
       />
     );
   const isRecent = lastMeal.localDate > shiftDays(today, -180);
-  const day = format.date(lastMeal.localDate, isRecent ? 'EEE d MMM' : 'd MMM yyyy');
+  const day = format.date(
+    lastMeal.localDate,
+    isRecent ? 'EEE d MMM' : 'd MMM yyyy',
+  );
   return (
-    <Fact icon="coffee" color={color} text={t('parent.child.lastMeal', { day })} />
+    <Fact
+      icon="coffee"
+      color={color}
+      text={t('parent.child.lastMeal', { day })}
+    />
   );
 }
 
@@ -75,7 +84,11 @@ function Outlook({ child, onBlue }: Props): ReactNode {
   const isSoon = runsOutOn < shiftDays(child.today, 180);
   const date = format.date(runsOutOn, isSoon ? 'd MMM' : 'd MMM yyyy');
   return (
-    <Fact icon="calendar" color={color} text={t('parent.child.runsOut', { covers, date })} />
+    <Fact
+      icon="calendar"
+      color={color}
+      text={t('parent.child.runsOut', { covers, date })}
+    />
   );
 }
 

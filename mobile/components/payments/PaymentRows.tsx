@@ -26,7 +26,9 @@ export function PaymentRows({ topups, onOpen }: Props): ReactNode {
           title={t(`topup.states.${stateOf(topup)}.title`)}
           subtitle={t('topup.unfinished.summary', {
             amount: format.money(topup.amount, topup.currency),
-            names: topup.transactions.map(share => share.studentName).join(', '),
+            names: topup.transactions
+              .map(share => share.studentName)
+              .join(', '),
           })}
           onPress={() => onOpen(topup.id)}
         />

@@ -13,7 +13,11 @@ const styles = StyleSheet.create({
   reached: { backgroundColor: colors.blue },
 });
 
-export function PaymentSteps({ at }: { at: (typeof STEPS)[number] }): ReactNode {
+export function PaymentSteps({
+  at,
+}: {
+  at: (typeof STEPS)[number];
+}): ReactNode {
   const { t } = useTranslation();
   const current = STEPS.indexOf(at);
   return (

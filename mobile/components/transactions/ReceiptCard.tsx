@@ -15,13 +15,20 @@ const styles = StyleSheet.create({
   lines: { gap: 10, paddingTop: 14 },
 });
 
-export function ReceiptCard({ detail }: { detail: TransactionDetail }): ReactNode {
+export function ReceiptCard({
+  detail,
+}: {
+  detail: TransactionDetail;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { transaction: entry, className, schoolName, paidBy } = detail;
   const { mealDate, listedOn, balanceAfter } = entry;
   const lines: [label: string, value: string | false | null][] = [
-    [t('entries.receipt.student'), [entry.studentName, className].filter(Boolean).join(', ')],
+    [
+      t('entries.receipt.student'),
+      [entry.studentName, className].filter(Boolean).join(', '),
+    ],
     [t('entries.receipt.school'), schoolName],
     [
       t('entries.receipt.date'),
@@ -51,7 +58,10 @@ export function ReceiptCard({ detail }: { detail: TransactionDetail }): ReactNod
         </Text>
         <EntryAmount entry={entry} variant="balance" />
         <View>
-          <Tag label={format.labels.status[entry.status]} tone={STATUS_TONES[entry.status]} />
+          <Tag
+            label={format.labels.status[entry.status]}
+            tone={STATUS_TONES[entry.status]}
+          />
         </View>
       </View>
       <View style={[layout.divided, styles.lines]}>

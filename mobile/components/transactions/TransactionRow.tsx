@@ -71,62 +71,64 @@ interface Props {
 }
 
 /** Any entry of the ledger. A tap opens its receipt. */
-export const TransactionRow = memo(function TransactionRow({
-  transaction,
-  showStudent = false,
-  showDate = false,
-  first,
-}: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useAppNavigation();
-  const { type, method, currency, balanceAfter, listedOn } = transaction;
-  const when = [
-    showDate && format.date(listedOn, 'd MMM'),
-    format.time(transaction.listedAt, transaction.timezone),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  const how =
-    method === 'balance'
-      ? type === 'meal' && !showDate && t('entries.fromBalance')
-      : format.labels.method[method];
+export const TransactionRow = memo(
+  ({
+    transaction,
+    showStudent = false,
+    showDate = false,
+    first,
+  }: Props): ReactNode => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const navigation = useAppNavigation();
+    const { type, method, currency, balanceAfter, listedOn } = transaction;
+    const when = [
+      showDate && format.date(listedOn, 'd MMM'),
+      format.time(transaction.listedAt, transaction.timezone),
+    ]
+      .filter(Boolean)
+      .join(', ');
+    const how =
+      method === 'balance'
+        ? type === 'meal' && !showDate && t('entries.fromBalance')
+        : format.labels.method[method];
 
-  return (
-    <RowFrame
-      testID="transaction-row"
-      first={first}
-      onPress={() =>
-        navigation.navigate('Receipt', { transactionId: transaction.id })
-      }
-    >
-      <EntryIcon entry={transaction} />
-      <View style={styles.lines}>
-        <View style={layout.spread}>
-          <Text variant="strong">
-            {transactionTitle(transaction, format.language)}
-          </Text>
-          <EntryAmount entry={transaction} />
-        </View>
-        {showStudent && (
-          <Text variant="small" color="secondary">
-            {transaction.studentName}
-          </Text>
-        )}
-        <View style={layout.spread}>
-          <Text variant="caption" color="muted">
-            {how ? `${when} · ${how}` : when}
-          </Text>
-          {balanceAfter !== null && (
-            <Text variant="caption" color="muted">
-              {t('entries.balanceAfter', {
-                amount: format.money(balanceAfter, currency),
-              })}
+    return (
+      <RowFrame
+        testID="transaction-row"
+        first={first}
+        onPress={() =>
+          navigation.navigate('Receipt', { transactionId: transaction.id })
+        }
+      >
+        <EntryIcon entry={transaction} />
+        <View style={styles.lines}>
+          <View style={layout.spread}>
+            <Text variant="strong">
+              {transactionTitle(transaction, format.language)}
+            </Text>
+            <EntryAmount entry={transaction} />
+          </View>
+          {showStudent && (
+            <Text variant="small" color="secondary">
+              {transaction.studentName}
             </Text>
           )}
+          <View style={layout.spread}>
+            <Text variant="caption" color="muted">
+              {how ? `${when} · ${how}` : when}
+            </Text>
+            {balanceAfter !== null && (
+              <Text variant="caption" color="muted">
+                {t('entries.balanceAfter', {
+                  amount: format.money(balanceAfter, currency),
+                })}
+              </Text>
+            )}
+          </View>
+          <Remarks entry={transaction} />
         </View>
-        <Remarks entry={transaction} />
-      </View>
-    </RowFrame>
-  );
-});
+      </RowFrame>
+    );
+  },
+);

@@ -43,7 +43,11 @@ export function EntryIcon({
 }): ReactNode {
   const { name, tone } = ICONS[entry.type];
   return (
-    <RoundIcon name={name} tone={entry.seq === null ? 'grey' : tone} size={size} />
+    <RoundIcon
+      name={name}
+      tone={entry.seq === null ? 'grey' : tone}
+      size={size}
+    />
   );
 }
 
@@ -59,7 +63,9 @@ export function EntryAmount({
     <Text
       variant={variant}
       color={amountColor(entry)}
-      style={entry.status === 'failed' && { textDecorationLine: 'line-through' }}
+      style={
+        entry.status === 'failed' && { textDecorationLine: 'line-through' }
+      }
     >
       {format.signedMoney(entry.amount, entry.currency)}
     </Text>

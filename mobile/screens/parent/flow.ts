@@ -35,7 +35,10 @@ export const parentFlow: Flow = {
   screens: {
     LinkChild: { component: LinkChild, path: 'link' },
     ChildDetail: { component: ChildDetail, path: 'children/:studentId' },
-    MealCalendar: { component: MealCalendar, path: 'children/:studentId/calendar' },
+    MealCalendar: {
+      component: MealCalendar,
+      path: 'children/:studentId/calendar',
+    },
     Statement: { component: Statement, path: 'children/:studentId/statement' },
     MoveMoney: { component: MoveMoney, path: 'children/:studentId/move' },
     TopUp: { component: TopUp, path: 'children/:studentId/top-up' },

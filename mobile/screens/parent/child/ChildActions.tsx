@@ -38,7 +38,13 @@ interface TileProps {
   onPress: () => unknown;
 }
 
-function Tile({ icon, label, color = 'blue', busy, onPress }: TileProps): ReactNode {
+function Tile({
+  icon,
+  label,
+  color = 'blue',
+  busy,
+  onPress,
+}: TileProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -46,7 +52,11 @@ function Tile({ icon, label, color = 'blue', busy, onPress }: TileProps): ReactN
       onPress={() => busy || onPress()}
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
     >
-      {busy ? <ActivityIndicator aria-hidden /> : <Icon name={icon} color={color} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
       <Text variant="tag" color={color} align="center">
         {label}
       </Text>
@@ -71,7 +81,7 @@ function UnlinkTile({ child }: { child: Child }): ReactNode {
     },
   );
 
-  async function ask(): Promise<void> {
+  const ask = async (): Promise<void> => {
     const confirmed = await askToConfirm({
       title: t('parent.unlink.title', { name }),
       message: t('parent.unlink.message', {
@@ -81,7 +91,7 @@ function UnlinkTile({ child }: { child: Child }): ReactNode {
       destructive: true,
     });
     if (confirmed) await unlink.run();
-  }
+  };
 
   return (
     <Tile
@@ -144,7 +154,9 @@ export function ChildActions({
           onPress={() => setEditing(true)}
         />
       )}
-      {editing && <ThresholdDialog child={child} onClose={() => setEditing(false)} />}
+      {editing && (
+        <ThresholdDialog child={child} onClose={() => setEditing(false)} />
+      )}
     </Card>
   );
 }

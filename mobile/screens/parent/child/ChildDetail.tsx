@@ -6,7 +6,10 @@ import { BalanceCard } from '../../../components/Card';
 import { PeriodSwitch } from '../../../components/Chips';
 import { ChildFacts, ChildTag } from '../../../components/family/ChildFacts';
 import { TopUpButton } from '../../../components/family/TopUpButton';
-import { WithChild, type ChildInFamily } from '../../../components/family/WithChild';
+import {
+  WithChild,
+  type ChildInFamily,
+} from '../../../components/family/WithChild';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { TransactionList } from '../../../components/transactions/TransactionList';
@@ -56,7 +59,10 @@ function ChildHistory({
       <ChildActions child={child} family={family} />
       <PeriodSwitch
         label={t('parent.child.history')}
-        options={TABS.map(value => ({ value, label: t(`parent.child.${value}`) }))}
+        options={TABS.map(value => ({
+          value,
+          label: t(`parent.child.${value}`),
+        }))}
         value={tab}
         onChange={onTabChange}
       />
@@ -65,7 +71,11 @@ function ChildHistory({
   const nothing = showsMeals ? 'noMeals' : 'noEntries';
 
   return (
-    <Screen title={shortName(child, family)} scroll={false} queries={[familyQuery, list]}>
+    <Screen
+      title={shortName(child, family)}
+      scroll={false}
+      queries={[familyQuery, list]}
+    >
       <TransactionList
         query={list}
         alsoRefresh={[familyQuery]}

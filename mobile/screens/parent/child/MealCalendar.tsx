@@ -12,7 +12,10 @@ import { StyleSheet } from 'react-native';
 import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import type { DayLook } from '../../../components/calendar/MonthGrid';
 import { Card, SectionCard } from '../../../components/Card';
-import { WithChild, type ChildInFamily } from '../../../components/family/WithChild';
+import {
+  WithChild,
+  type ChildInFamily,
+} from '../../../components/family/WithChild';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
@@ -38,7 +41,9 @@ function DayEntries({
   const { t } = useTranslation();
   // A meal that was recorded late is posted on another day than it was eaten.
   const entries =
-    meal && !posted.some(entry => entry.id === meal.id) ? [meal, ...posted] : posted;
+    meal && !posted.some(entry => entry.id === meal.id)
+      ? [meal, ...posted]
+      : posted;
   if (entries.length > 0) return <TransactionRows entries={entries} />;
   return (
     <Text color="muted" style={styles.note}>
@@ -61,14 +66,21 @@ function MealMonth({
   const posted = useQuery(
     routes.listStudentTransactions,
     day
-      ? { params: ofChild, query: { from: day, to: day, limit: field.PAGE_SIZE_MAX } }
+      ? {
+          params: ofChild,
+          query: { from: day, to: day, limit: field.PAGE_SIZE_MAX },
+        }
       : null,
   );
   const mealOn = (date: LocalDate): Transaction | undefined =>
     meals.data?.items.find(meal => meal.localDate === date)?.transaction;
   const lookOf = (date: LocalDate): DayLook => ({
     selected: date === day,
-    ...(mealOn(date) && { tone: 'orange', dot: true, note: t('parent.calendar.ate') }),
+    ...(mealOn(date) && {
+      tone: 'orange',
+      dot: true,
+      note: t('parent.calendar.ate'),
+    }),
   });
 
   return (
@@ -78,7 +90,9 @@ function MealMonth({
           month={month.from}
           maxDate={child.today}
           lookOf={lookOf}
-          onMonthChange={from => navigation.setParams({ month: from, day: undefined })}
+          onMonthChange={from =>
+            navigation.setParams({ month: from, day: undefined })
+          }
           onDayPress={date => navigation.setParams({ day: date })}
         />
         <Loaded query={meals}>
@@ -117,7 +131,10 @@ export function MealCalendar(props: ScreenProps<'MealCalendar'>): ReactNode {
   const { t } = useTranslation();
   const { route } = props;
   return (
-    <WithChild studentId={route.params.studentId} title={t('parent.calendar.title')}>
+    <WithChild
+      studentId={route.params.studentId}
+      title={t('parent.calendar.title')}
+    >
       {found => <MealMonth {...found} {...props} />}
     </WithChild>
   );

@@ -19,7 +19,10 @@ import { ActivityFilters, ActivitySearch } from './ActivityFilters';
 import { ActivityTotals } from './ActivityTotals';
 import { useDownload } from './useDownload';
 
-export function Activity({ route, navigation }: ScreenProps<'Activity'>): ReactNode {
+export function Activity({
+  route,
+  navigation,
+}: ScreenProps<'Activity'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const familyQuery = useQuery(routes.listChildren);
@@ -27,8 +30,12 @@ export function Activity({ route, navigation }: ScreenProps<'Activity'>): ReactN
   const filter = readFilter(route.params ?? {}, family);
   const { query, narrowed } = filter;
   const input = family.length > 0 ? { query } : null;
-  const list = usePagedQuery(routes.listActivity, input, { keepPrevious: true });
-  const totals = useQuery(routes.getActivityTotals, input, { keepPrevious: true });
+  const list = usePagedQuery(routes.listActivity, input, {
+    keepPrevious: true,
+  });
+  const totals = useQuery(routes.getActivityTotals, input, {
+    keepPrevious: true,
+  });
   const csv = useDownload(() =>
     downloadAndShare(
       routes.getActivityCsv,
@@ -58,7 +65,9 @@ export function Activity({ route, navigation }: ScreenProps<'Activity'>): ReactN
           filter={filter}
           family={family}
           onChange={change}
-          onClear={list.items.length > 0 && narrowed ? clear.onPress : undefined}
+          onClear={
+            list.items.length > 0 && narrowed ? clear.onPress : undefined
+          }
         />
       </View>
       <ActivityTotals totals={totals.data?.items ?? []} range={filter.range} />
@@ -69,11 +78,18 @@ export function Activity({ route, navigation }: ScreenProps<'Activity'>): ReactN
       icon="search"
       tone="grey"
       title={t('parent.activity.noMatch')}
-      message={t(query.paidByMe ? 'parent.activity.paidByMeHint' : 'parent.activity.noMatchHint')}
+      message={t(
+        query.paidByMe
+          ? 'parent.activity.paidByMeHint'
+          : 'parent.activity.noMatchHint',
+      )}
       action={clear}
     />
   ) : (
-    <EmptyState title={t('parent.child.noEntries')} message={t('parent.child.noEntriesHint')} />
+    <EmptyState
+      title={t('parent.child.noEntries')}
+      message={t('parent.child.noEntriesHint')}
+    />
   );
 
   return (

@@ -8,7 +8,11 @@ import { DateRangeDialog } from '../../../components/calendar/DateRangeDialog';
 import { Chip } from '../../../components/Chips';
 import { SearchField } from '../../../components/forms/SearchField';
 import { MenuChip } from '../../../components/MenuChip';
-import { ENTRY_KINDS, SEARCH_MAX, type ActivityFilter } from '../../../data/activityFilter';
+import {
+  ENTRY_KINDS,
+  SEARCH_MAX,
+  type ActivityFilter,
+} from '../../../data/activityFilter';
 import { shortName } from '../../../data/family';
 import { NAMED_PERIODS } from '../../../data/periods';
 import type { ActivityParams } from '../../../models/parentParams';
@@ -53,7 +57,10 @@ interface Props {
   onClear?: () => void;
 }
 
-function PeriodChip({ filter, onChange }: Pick<Props, 'filter' | 'onChange'>): ReactNode {
+function PeriodChip({
+  filter,
+  onChange,
+}: Pick<Props, 'filter' | 'onChange'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
@@ -62,10 +69,15 @@ function PeriodChip({ filter, onChange }: Pick<Props, 'filter' | 'onChange'>): R
     <>
       <MenuChip<string | undefined>
         label={t('parent.activity.period')}
-        chosenLabel={period ? t(`parent.periods.${period}`) : range && format.range(range)}
+        chosenLabel={
+          period ? t(`parent.periods.${period}`) : range && format.range(range)
+        }
         options={[
           { value: undefined, label: t('parent.activity.allTime') },
-          ...NAMED_PERIODS.map(value => ({ value, label: t(`parent.periods.${value}`) })),
+          ...NAMED_PERIODS.map(value => ({
+            value,
+            label: t(`parent.periods.${value}`),
+          })),
           { value: 'dates', label: t('common.calendar.chooseDates') },
         ]}
         value={period ?? (range && 'dates')}
@@ -87,18 +99,30 @@ function PeriodChip({ filter, onChange }: Pick<Props, 'filter' | 'onChange'>): R
   );
 }
 
-export function ActivityFilters({ filter, family, onChange, onClear }: Props): ReactNode {
+export function ActivityFilters({
+  filter,
+  family,
+  onChange,
+  onClear,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { child, kind, query } = filter;
   return (
-    <View role="group" aria-label={t('parent.activity.filters')} style={layout.wrap}>
+    <View
+      role="group"
+      aria-label={t('parent.activity.filters')}
+      style={layout.wrap}
+    >
       {family.length > 1 && (
         <MenuChip
           label={t('parent.activity.child')}
           chosenLabel={child && shortName(child, family)}
           options={[
             { value: undefined, label: t('parent.activity.allChildren') },
-            ...family.map(each => ({ value: each.id, label: shortName(each, family) })),
+            ...family.map(each => ({
+              value: each.id,
+              label: shortName(each, family),
+            })),
           ]}
           value={child?.id}
           onChange={studentId => onChange({ studentId })}
@@ -109,7 +133,10 @@ export function ActivityFilters({ filter, family, onChange, onClear }: Props): R
         chosenLabel={kind && t(`parent.activity.kinds.${kind}`)}
         options={[
           { value: undefined, label: t('parent.activity.allKinds') },
-          ...ENTRY_KINDS.map(value => ({ value, label: t(`parent.activity.kinds.${value}`) })),
+          ...ENTRY_KINDS.map(value => ({
+            value,
+            label: t(`parent.activity.kinds.${value}`),
+          })),
         ]}
         value={kind}
         onChange={value => onChange({ kind: value })}
@@ -120,7 +147,13 @@ export function ActivityFilters({ filter, family, onChange, onClear }: Props): R
         selected={Boolean(query.paidByMe)}
         onPress={() => onChange({ paidBy: query.paidByMe ? undefined : 'me' })}
       />
-      {onClear && <Button variant="link" label={t('parent.activity.clear')} onPress={onClear} />}
+      {onClear && (
+        <Button
+          variant="link"
+          label={t('parent.activity.clear')}
+          onPress={onClear}
+        />
+      )}
     </View>
   );
 }

@@ -13,13 +13,24 @@ const styles = StyleSheet.create({
   next: { paddingTop: 8 },
 });
 
-function CurrencyTotals({ totals, first }: { totals: Totals; first: boolean }): ReactNode {
+function CurrencyTotals({
+  totals,
+  first,
+}: {
+  totals: Totals;
+  first: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const figures = [
     { label: t('parent.figures.toppedUp'), amount: totals.toppedUp },
-    { label: t('parent.statement.spentOn', { count: totals.meals }), amount: totals.spent },
-    ...(totals.other === 0 ? [] : [{ label: t('parent.figures.other'), amount: totals.other }]),
+    {
+      label: t('parent.statement.spentOn', { count: totals.meals }),
+      amount: totals.spent,
+    },
+    ...(totals.other === 0
+      ? []
+      : [{ label: t('parent.figures.other'), amount: totals.other }]),
   ];
   return (
     <View style={[layout.wrap, !first && [layout.divided, styles.next]]}>

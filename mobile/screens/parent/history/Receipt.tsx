@@ -1,4 +1,8 @@
-import { routes, transactionTitle, type Transaction } from '@cafeteria/contract';
+import {
+  routes,
+  transactionTitle,
+  type Transaction,
+} from '@cafeteria/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downloadAndShare } from '../../../clients/api';
@@ -8,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
+import { EntryActions } from '../../../components/staff/EntryActions';
 import { Loaded } from '../../../components/States';
 import { ReceiptCard } from '../../../components/transactions/ReceiptCard';
 import { useQuery } from '../../../context/useQuery';
@@ -34,7 +39,9 @@ function Explanations({ entry }: Props): ReactNode {
           message={t(`topup.states.${detail}.message`)}
         />
       )}
-      {detail && !entry.paidByMe && <Banner message={t('entries.notCredited')} />}
+      {detail && !entry.paidByMe && (
+        <Banner message={t('entries.notCredited')} />
+      )}
       {shortfall > 0 && (
         <Banner
           kind="warning"
@@ -97,7 +104,9 @@ function AskButton({ entry }: Props): ReactNode {
       variant="link"
       icon="help-circle"
       label={t('entries.receipt.ask')}
-      onPress={() => navigation.navigate('Support', { subject, studentId: entry.studentId })}
+      onPress={() =>
+        navigation.navigate('Support', { subject, studentId: entry.studentId })
+      }
     />
   );
 }
@@ -113,7 +122,12 @@ function ShareButton({ entry }: Props): ReactNode {
     ),
   );
   return (
-    <Button icon="share" label={t('entries.receipt.share')} busy={share.busy} onPress={share.run} />
+    <Button
+      icon="share"
+      label={t('entries.receipt.share')}
+      busy={share.busy}
+      onPress={share.run}
+    />
   );
 }
 
@@ -128,7 +142,9 @@ export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
 
   return (
     <Screen
-      title={t(hasNoReceipt ? 'entries.receipt.detailsTitle' : 'entries.receipt.title')}
+      title={t(
+        hasNoReceipt ? 'entries.receipt.detailsTitle' : 'entries.receipt.title',
+      )}
       queries={[query]}
       footer={loaded && !hasNoReceipt && <ShareButton entry={loaded} />}
     >
@@ -143,7 +159,11 @@ export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
                 <Fact icon="lock" text={t('entries.receipt.private')} />
               )}
               <Related entry={entry} />
-              {isStaff ? null : <AskButton entry={entry} />}
+              {isStaff ? (
+                <EntryActions detail={detail} />
+              ) : (
+                <AskButton entry={entry} />
+              )}
             </>
           );
         }}

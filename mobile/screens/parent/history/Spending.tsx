@@ -7,16 +7,24 @@ import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { useQuery } from '../../../context/useQuery';
 import { byCurrency, shortName } from '../../../data/family';
-import { calendarOf, SPENDING_PERIODS, spendingSpan } from '../../../data/periods';
+import {
+  calendarOf,
+  SPENDING_PERIODS,
+  spendingSpan,
+} from '../../../data/periods';
 import type { ScreenProps } from '../../../models/navigation';
 import { SpendingSection } from './SpendingSection';
 
-export function Spending({ route, navigation }: ScreenProps<'Spending'>): ReactNode {
+export function Spending({
+  route,
+  navigation,
+}: ScreenProps<'Spending'>): ReactNode {
   const { t } = useTranslation();
   const familyQuery = useQuery(routes.listChildren);
   const family = familyQuery.data?.items ?? [];
   const child = family.find(each => each.id === route.params?.studentId);
-  const period = SPENDING_PERIODS.find(each => each === route.params?.period) ?? 'month';
+  const period =
+    SPENDING_PERIODS.find(each => each === route.params?.period) ?? 'month';
   const groups = byCurrency(child ? [child] : family);
   const calendar = calendarOf(child ? [child] : family);
   const span = calendar && spendingSpan(period, calendar);
@@ -45,7 +53,10 @@ export function Spending({ route, navigation }: ScreenProps<'Spending'>): ReactN
               label={t('parent.activity.child')}
               options={[
                 { value: undefined, label: t('parent.spending.all') },
-                ...family.map(each => ({ value: each.id, label: namesOf([each]) })),
+                ...family.map(each => ({
+                  value: each.id,
+                  label: namesOf([each]),
+                })),
               ]}
               value={child?.id}
               onChange={studentId => navigation.setParams({ studentId })}
@@ -55,7 +66,8 @@ export function Spending({ route, navigation }: ScreenProps<'Spending'>): ReactN
             {({ items }) =>
               groups.map(({ currency, members }) => {
                 const figures = items.find(each => each.currency === currency);
-                const studentId = members.length === 1 ? members[0]?.id : undefined;
+                const studentId =
+                  members.length === 1 ? members[0]?.id : undefined;
                 return (
                   figures && (
                     <SpendingSection
@@ -63,7 +75,9 @@ export function Spending({ route, navigation }: ScreenProps<'Spending'>): ReactN
                       title={namesOf(members)}
                       spending={figures}
                       bucket={span.bucket}
-                      onOpen={range => navigation.navigate('Activity', { ...range, studentId })}
+                      onOpen={range =>
+                        navigation.navigate('Activity', { ...range, studentId })
+                      }
                     />
                   )
                 );

@@ -18,7 +18,12 @@ interface Props {
 }
 
 /** The figures and bars of one currency. */
-export function SpendingSection({ title, spending, bucket, onOpen }: Props): ReactNode {
+export function SpendingSection({
+  title,
+  spending,
+  bucket,
+  onOpen,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { currency, total, previous, buckets } = spending;
@@ -68,7 +73,10 @@ export function SpendingSection({ title, spending, bucket, onOpen }: Props): Rea
           <BarChart
             bars={bars}
             formatValue={money}
-            open={{ label: t('parent.spending.openBar'), onPress: bar => onOpen(bar.range) }}
+            open={{
+              label: t('parent.spending.openBar'),
+              onPress: bar => onOpen(bar.range),
+            }}
           />
         ) : (
           <EmptyState

@@ -13,13 +13,21 @@ import { Button, IconButton } from '../../../components/Button';
 import { DateRangeDialog } from '../../../components/calendar/DateRangeDialog';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chips';
-import { WithChild, type ChildInFamily } from '../../../components/family/WithChild';
+import {
+  WithChild,
+  type ChildInFamily,
+} from '../../../components/family/WithChild';
 import { DetailRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useQuery } from '../../../context/useQuery';
-import { NAMED_PERIODS, rangeOf, upTo, validRange } from '../../../data/periods';
+import {
+  NAMED_PERIODS,
+  rangeOf,
+  upTo,
+  validRange,
+} from '../../../data/periods';
 import type { ScreenProps } from '../../../models/navigation';
 import { layout } from '../../../styles/layout';
 import { sameJson } from '../../../utils/sameJson';
@@ -28,24 +36,42 @@ import { useDownload } from './useDownload';
 
 const styles = StyleSheet.create({ ruled: { gap: 10, paddingTop: 12 } });
 
-function SummaryLines({ summary, currency }: { summary: Summary; currency: string }): ReactNode {
+function SummaryLines({
+  summary,
+  currency,
+}: {
+  summary: Summary;
+  currency: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { money, signedMoney } = useFormat();
   return (
     <>
       <View style={[layout.divided, styles.ruled]}>
-        <DetailRow label={t('parent.statement.opening')} value={money(summary.opening, currency)} />
-        <DetailRow label={t('parent.figures.toppedUp')} value={signedMoney(summary.toppedUp, currency)} />
+        <DetailRow
+          label={t('parent.statement.opening')}
+          value={money(summary.opening, currency)}
+        />
+        <DetailRow
+          label={t('parent.figures.toppedUp')}
+          value={signedMoney(summary.toppedUp, currency)}
+        />
         <DetailRow
           label={t('parent.statement.spentOn', { count: summary.meals })}
           value={signedMoney(-summary.spent, currency)}
         />
         {summary.other !== 0 && (
-          <DetailRow label={t('parent.figures.other')} value={signedMoney(summary.other, currency)} />
+          <DetailRow
+            label={t('parent.figures.other')}
+            value={signedMoney(summary.other, currency)}
+          />
         )}
       </View>
       <View style={[layout.divided, styles.ruled]}>
-        <DetailRow label={t('parent.statement.closing')} value={money(summary.closing, currency)} />
+        <DetailRow
+          label={t('parent.statement.closing')}
+          value={money(summary.closing, currency)}
+        />
       </View>
     </>
   );
@@ -68,13 +94,26 @@ function ChildStatement({
   const params = { id: child.id };
   const summary = useQuery(routes.getSummary, { params, query: range });
   const file = { params, query: { ...range, language: format.language } };
-  const name = [t('parent.statement.fileName'), child.firstName, range.from, range.to].join('-');
-  const pdf = useDownload(() => downloadAndShare(routes.getStatementPdf, file, `${name}.pdf`));
-  const csv = useDownload(() => downloadAndShare(routes.getStudentCsv, file, `${name}.csv`));
+  const name = [
+    t('parent.statement.fileName'),
+    child.firstName,
+    range.from,
+    range.to,
+  ].join('-');
+  const pdf = useDownload(() =>
+    downloadAndShare(routes.getStatementPdf, file, `${name}.pdf`),
+  );
+  const csv = useDownload(() =>
+    downloadAndShare(routes.getStudentCsv, file, `${name}.csv`),
+  );
 
   return (
     <Screen title={t('parent.statement.title')} queries={[summary]}>
-      <View role="group" aria-label={t('parent.activity.period')} style={layout.wrap}>
+      <View
+        role="group"
+        aria-label={t('parent.activity.period')}
+        style={layout.wrap}
+      >
         {NAMED_PERIODS.map(period => (
           <Chip
             key={period}
@@ -98,7 +137,9 @@ function ChildStatement({
           />
           <View aria-live="polite" style={layout.fill}>
             <Text variant="heading" level={2} align="center">
-              {isMonth ? format.date(range.from, 'LLLL yyyy') : format.range(range)}
+              {isMonth
+                ? format.date(range.from, 'LLLL yyyy')
+                : format.range(range)}
             </Text>
             <Text variant="small" color="muted" align="center">
               {fullName(child)}
@@ -115,7 +156,12 @@ function ChildStatement({
           {data => <SummaryLines summary={data} currency={child.currency} />}
         </Loaded>
       </Card>
-      <Button icon="file-text" label={t('parent.statement.pdf')} busy={pdf.busy} onPress={pdf.run} />
+      <Button
+        icon="file-text"
+        label={t('parent.statement.pdf')}
+        busy={pdf.busy}
+        onPress={pdf.run}
+      />
       <Button
         variant="secondary"
         icon="download"
@@ -139,7 +185,10 @@ export function Statement(props: ScreenProps<'Statement'>): ReactNode {
   const { t } = useTranslation();
   const { route } = props;
   return (
-    <WithChild studentId={route.params.studentId} title={t('parent.statement.title')}>
+    <WithChild
+      studentId={route.params.studentId}
+      title={t('parent.statement.title')}
+    >
       {found => <ChildStatement {...found} {...props} />}
     </WithChild>
   );

@@ -55,7 +55,9 @@ function UnansweredPayment({
 export function Home({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const familyQuery = useQuery(routes.listChildren);
-  const recent = useQuery(routes.listActivity, { query: { limit: RECENT_ROWS } });
+  const recent = useQuery(routes.listActivity, {
+    query: { limit: RECENT_ROWS },
+  });
   const payments = useUnfinishedPayments();
 
   const showFamily = (family: Child[]): ReactNode => (
@@ -81,7 +83,10 @@ export function Home({ navigation }: ScreenProps<'Home'>): ReactNode {
                 message={t('parent.child.noEntriesHint')}
               />
             ) : (
-              <TransactionRows entries={items} showStudent={family.length > 1} />
+              <TransactionRows
+                entries={items}
+                showStudent={family.length > 1}
+              />
             )
           }
         </Loaded>
@@ -105,7 +110,9 @@ export function Home({ navigation }: ScreenProps<'Home'>): ReactNode {
         onOpen={topupId => navigation.navigate('Payment', { topupId })}
       />
       <Loaded query={familyQuery}>
-        {({ items }) => (items.length === 0 ? <NoChildren /> : showFamily(items))}
+        {({ items }) =>
+          items.length === 0 ? <NoChildren /> : showFamily(items)
+        }
       </Loaded>
     </Screen>
   );

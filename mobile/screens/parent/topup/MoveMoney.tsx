@@ -15,7 +15,10 @@ import { call } from '../../../clients/api';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chips';
 import { Fact } from '../../../components/Fact';
-import { WithChild, type ChildInFamily } from '../../../components/family/WithChild';
+import {
+  WithChild,
+  type ChildInFamily,
+} from '../../../components/family/WithChild';
 import { SaveButton } from '../../../components/forms/SaveButton';
 import { Select } from '../../../components/forms/Select';
 import { AmountField } from '../../../components/forms/TextField';
@@ -24,7 +27,11 @@ import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { useOnline } from '../../../context/connection';
 import { useSave } from '../../../context/useSave';
-import { shortName, transferPartnersOf, transferSides } from '../../../data/family';
+import {
+  shortName,
+  transferPartnersOf,
+  transferSides,
+} from '../../../data/family';
 import type { ScreenProps } from '../../../models/navigation';
 import { layout } from '../../../styles/layout';
 import { toast } from '../../../utils/toast';
@@ -42,7 +49,8 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
   const [chosen, setChosen] = useState<{ fromId?: string; toId?: string }>({});
   const { from, to, givers, receivers } = transferSides(child, family, chosen);
   const form = useZodForm(schema, { amount: '' });
-  const amount = schema.safeParse(useWatch({ control: form.control })).data?.amount;
+  const amount = schema.safeParse(useWatch({ control: form.control })).data
+    ?.amount;
   const money = (value: number): string => format.money(value, child.currency);
   const option = (each: Child): { value: string; label: string } => ({
     value: each.id,
@@ -56,7 +64,12 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
       form,
       fieldOf: { insufficient_funds: 'amount' },
       onSuccess(_, body) {
-        toast(t('topup.move.done', { amount: money(body.amount), name: to.firstName }));
+        toast(
+          t('topup.move.done', {
+            amount: money(body.amount),
+            name: to.firstName,
+          }),
+        );
         navigation.goBack();
       },
     },
@@ -67,13 +80,24 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
 
   const footer = (
     <>
-      {!online && <Fact icon="wifi-off" text={t('topup.move.needsConnection')} />}
-      <SaveButton save={save} label={t('topup.move.submit')} disabled={!online} onPress={submit} />
+      {!online && (
+        <Fact icon="wifi-off" text={t('topup.move.needsConnection')} />
+      )}
+      <SaveButton
+        save={save}
+        label={t('topup.move.submit')}
+        disabled={!online}
+        onPress={submit}
+      />
     </>
   );
 
   return (
-    <Screen title={t('topup.move.title')} queries={[familyQuery]} footer={footer}>
+    <Screen
+      title={t('topup.move.title')}
+      queries={[familyQuery]}
+      footer={footer}
+    >
       <Select
         label={t('topup.move.from')}
         options={givers.map(option)}
@@ -98,9 +122,13 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
             label={t('topup.move.whole', { amount: money(from.balance) })}
             selected={amount === from.balance}
             onPress={() =>
-              form.setValue('amount', formatDecimal(from.balance, format.language), {
-                shouldValidate: true,
-              })
+              form.setValue(
+                'amount',
+                formatDecimal(from.balance, format.language),
+                {
+                  shouldValidate: true,
+                },
+              )
             }
           />
         </View>
@@ -113,7 +141,9 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
           ].map(({ who, change }) => (
             <DetailRow
               key={who.id}
-              label={t('topup.move.balanceAfter', { name: shortName(who, family) })}
+              label={t('topup.move.balanceAfter', {
+                name: shortName(who, family),
+              })}
               value={money(who.balance + change)}
             />
           ))}

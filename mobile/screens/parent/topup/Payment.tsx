@@ -38,7 +38,11 @@ function Outcome({ topup }: { topup: Topup }): ReactNode {
   const message = t(`topup.states.${state}.message`);
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View role="status" aria-live="polite" style={[layout.centered, styles.outcome]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[layout.centered, styles.outcome]}
+    >
       <RoundIcon name={icon} tone={tone} size={72} />
       <View>
         <Tag
@@ -73,7 +77,9 @@ function NewBalance({ share }: { share: Transaction }): ReactNode {
         icon="file-text"
         label={t('topup.payment.receipt')}
         accessibilityLabel={t('topup.payment.receiptFor', who)}
-        onPress={() => navigation.navigate('Receipt', { transactionId: share.id })}
+        onPress={() =>
+          navigation.navigate('Receipt', { transactionId: share.id })
+        }
         style={styles.receipt}
       />
     </BalanceCard>
@@ -119,7 +125,12 @@ function Particulars({ topup }: { topup: Topup }): ReactNode {
         </View>
       </Card>
       {topup.status !== 'succeeded' && (
-        <Button variant="link" icon="help-circle" label={t('entries.receipt.ask')} onPress={ask} />
+        <Button
+          variant="link"
+          icon="help-circle"
+          label={t('entries.receipt.ask')}
+          onPress={ask}
+        />
       )}
     </>
   );
@@ -134,13 +145,14 @@ function Actions({ topup }: { topup: Topup }): ReactNode {
   const step = nextStep(topup);
   const isWaiting = topup.detail === 'awaiting_payment';
 
-  function proceed(): void {
+  const proceed = (): void => {
     setReopened(step === 'reopen');
     if (step === 'reopen') pay.reopen(topup);
     else pay.start(requestOf(topup));
-  }
+  };
 
-  if (!step) return <Button label={t('common.done')} onPress={navigation.goBack} />;
+  if (!step)
+    return <Button label={t('common.done')} onPress={navigation.goBack} />;
   return (
     <>
       {reopened && !isWaiting && step === 'reopen' && (
@@ -169,7 +181,9 @@ export function Payment({ route }: ScreenProps<'Payment'>): ReactNode {
       <Loaded query={query}>
         {topup => (
           <>
-            <PaymentSteps at={topup.status === 'succeeded' ? 'credited' : 'payment'} />
+            <PaymentSteps
+              at={topup.status === 'succeeded' ? 'credited' : 'payment'}
+            />
             <Outcome topup={topup} />
             <Particulars topup={topup} />
           </>

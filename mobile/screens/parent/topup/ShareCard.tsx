@@ -41,16 +41,27 @@ interface Props {
 }
 
 /** One child's part of a payment. */
-export function ShareCard({ child, control, name, onChoose, onSubmit, onRemove }: Props): ReactNode {
+export function ShareCard({
+  child,
+  control,
+  name,
+  onChoose,
+  onSubmit,
+  onRemove,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const typed = useWatch({ control, name });
   const ownTopups = useQuery(
     routes.listStudentTransactions,
-    { params: { id: child.id }, query: { paidByMe: true, limit: TOPUPS_LOOKED_AT } },
+    {
+      params: { id: child.id },
+      query: { paidByMe: true, limit: TOPUPS_LOOKED_AT },
+    },
     { pollMs: false },
   );
-  const money = (amount: number): string => format.money(amount, child.currency);
+  const money = (amount: number): string =>
+    format.money(amount, child.currency);
   const amount = typedTopup.safeParse(typed).data;
   const balance = child.balance + (amount ?? 0);
   const last = lastAmountIn(ownTopups.data?.items ?? []);
@@ -75,7 +86,11 @@ export function ShareCard({ child, control, name, onChoose, onSubmit, onRemove }
           </Text>
         </View>
         {onRemove && (
-          <IconButton icon="x" label={t('topup.removeSibling', who)} onPress={onRemove} />
+          <IconButton
+            icon="x"
+            label={t('topup.removeSibling', who)}
+            onPress={onRemove}
+          />
         )}
       </View>
       <Chips
@@ -89,7 +104,10 @@ export function ShareCard({ child, control, name, onChoose, onSubmit, onRemove }
         name={name}
         currency={child.currency}
         label={t('topup.amountFor', who)}
-        hint={t('topup.limits', { min: money(TOPUP_MIN), max: money(TOPUP_MAX) })}
+        hint={t('topup.limits', {
+          min: money(TOPUP_MIN),
+          max: money(TOPUP_MAX),
+        })}
         onSubmitEditing={onSubmit}
         style={styles.amount}
       />

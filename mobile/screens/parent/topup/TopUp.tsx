@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { WithChild, type ChildInFamily } from '../../../components/family/WithChild';
+import {
+  WithChild,
+  type ChildInFamily,
+} from '../../../components/family/WithChild';
 import { PaymentRows } from '../../../components/payments/PaymentRows';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, LoadingState } from '../../../components/States';
@@ -39,7 +42,11 @@ function NewPayment(found: ChildInFamily): ReactNode {
             topups={topups}
             onOpen={topupId => navigation.replace('Payment', { topupId })}
           />
-          <Button variant="secondary" label={t('topup.unfinished.another')} onPress={showForm} />
+          <Button
+            variant="secondary"
+            label={t('topup.unfinished.another')}
+            onPress={showForm}
+          />
         </>
       ) : (
         <LoadingState />

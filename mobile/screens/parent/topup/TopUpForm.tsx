@@ -31,7 +31,12 @@ interface Props extends ChildInFamily {
   resumed: TopupRequest | undefined;
 }
 
-export function TopUpForm({ child, family, familyQuery, resumed }: Props): ReactNode {
+export function TopUpForm({
+  child,
+  family,
+  familyQuery,
+  resumed,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -59,10 +64,10 @@ export function TopUpForm({ child, family, familyQuery, resumed }: Props): React
   }, [isSubmitted, trigger, typed]);
 
   // The form's own check is asynchronous, which would take the window out of the tap.
-  function submit(): void {
+  const submit = (): void => {
     if (!request) void form.handleSubmit(() => {})();
     else if (online && !pay.busy) pay.start(request);
-  }
+  };
 
   async function dropResumed(): Promise<void> {
     await rememberedPayment.write(null);
@@ -104,7 +109,10 @@ export function TopUpForm({ child, family, familyQuery, resumed }: Props): React
           kind="warning"
           title={t('topup.unfinished.unanswered')}
           message={t('topup.unfinished.unansweredHint')}
-          action={{ label: t('topup.unfinished.discard'), onPress: dropResumed }}
+          action={{
+            label: t('topup.unfinished.discard'),
+            onPress: dropResumed,
+          }}
         />
       )}
       <ShareCard {...shareProps(child, 'amount')} />
@@ -130,8 +138,12 @@ export function TopUpForm({ child, family, familyQuery, resumed }: Props): React
               <Chip
                 key={other.id}
                 icon="plus"
-                label={t('topup.addSibling', { name: shortName(other, family) })}
-                onPress={() => siblings.append({ studentId: other.id, amount: '' })}
+                label={t('topup.addSibling', {
+                  name: shortName(other, family),
+                })}
+                onPress={() =>
+                  siblings.append({ studentId: other.id, amount: '' })
+                }
               />
             ))}
           </View>
