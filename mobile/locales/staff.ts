@@ -8,6 +8,7 @@ const en = {
   amount: 'Amount',
   student: 'Student',
   noClass: 'No class',
+  archived: 'Archived',
   mealPrice: 'Meal price',
   offline: 'No connection, serve and record later',
   search: {
@@ -15,7 +16,7 @@ const en = {
     noMatch: 'No student matches',
     noMatchHelp: 'Check the spelling, or try part of the name or the class.',
     more: 'More students match. Type more of the name.',
-    change: 'Change',
+    choose: 'Search for the student, then choose them from the list',
     changeStudent: 'Change the student',
   },
   dashboard: {
@@ -29,7 +30,6 @@ const en = {
   scan: {
     aim: 'Hold a QR code or a card in front of the camera',
     lookingUp: 'Looking up the code',
-    flip: 'Switch camera',
     askTitle: 'Scan with the camera',
     deniedTitle: 'The camera is turned off for this app',
     why: 'It only reads QR codes and cards, and keeps no picture. You can also search by name.',
@@ -42,32 +42,30 @@ const en = {
       'Check that there is one and that no other app is using it, or search by name.',
     expiredHelp: 'Ask the student to open the app again for a new code.',
     servedHelp: 'Nothing was debited.',
+    offlineHelp:
+      'Note each name. Once back online, use Record an earlier meal on the Dashboard.',
     served: '{{name}} served',
     charged: '{{amount}} debited · balance {{balance}}',
   },
   confirm: {
     title: 'Confirm meal',
     action: 'Confirm',
-    balanceAfter: 'Balance after',
     missing: '{{amount}} more is needed for this meal.',
-    priceChanged: 'The meal price has changed. Check it, then confirm again.',
-    back: 'Back to Scan',
+    renewed:
+      'This screen was open for a while. Check the price, then confirm again.',
   },
   topup: {
     title: 'Record top-up',
     method: 'Paid by',
-    usualAmounts: 'Usual amounts',
     action: 'Save top-up',
     done: '{{amount}} added for {{name}}',
-    offline: 'No connection. Record the top-up once you are back online',
   },
   earlier: {
     title: 'Record an earlier meal',
-    help: 'For a meal served without a connection, up to {{days}} days back. It is debited now, at today’s price.',
+    help: 'For a meal served without a connection, up to {{days}} days back. {{price}} is debited now.',
     day: 'Day of the meal',
     action: 'Record the meal',
     done: 'Meal recorded for {{name}}',
-    already: 'This student already has a meal on that day',
   },
   history: {
     period: 'Period',
@@ -78,15 +76,12 @@ const en = {
     allTypes: 'All types',
     allStudents: 'All students',
     chooseStudent: 'Choose a student',
-    clearStudent: '{{name}}: show all students',
     totals: 'Totals by method',
-    meals: 'Meals ({{count}})',
-    other: 'Transfers and opening balances',
+    onBalance: 'Meals and other',
     export: 'Export CSV',
     fileName: 'transactions',
     empty: 'No entries match',
     emptyHelp: 'Choose a longer period, or clear a filter.',
-    showAll: 'Show all entries',
   },
   undo: {
     open: 'Undo',
@@ -131,6 +126,7 @@ const fr: typeof en = {
   amount: 'Montant',
   student: 'Élève',
   noClass: 'Sans classe',
+  archived: 'Archivé',
   mealPrice: 'Prix du repas',
   offline: 'Pas de connexion, servez et enregistrez plus tard',
   search: {
@@ -139,7 +135,7 @@ const fr: typeof en = {
     noMatchHelp:
       'Vérifiez l’orthographe, ou essayez une partie du nom ou la classe.',
     more: 'D’autres élèves correspondent. Précisez le nom.',
-    change: 'Changer',
+    choose: 'Cherchez l’élève, puis choisissez-le dans la liste',
     changeStudent: 'Changer d’élève',
   },
   dashboard: {
@@ -153,7 +149,6 @@ const fr: typeof en = {
   scan: {
     aim: 'Présentez un code QR ou une carte à la caméra',
     lookingUp: 'Recherche du code',
-    flip: 'Changer de caméra',
     askTitle: 'Scanner avec la caméra',
     deniedTitle: 'La caméra est désactivée pour cette application',
     why: 'Elle ne sert qu’à lire les codes QR et les cartes, sans garder d’image. Vous pouvez aussi chercher par nom.',
@@ -167,33 +162,30 @@ const fr: typeof en = {
     expiredHelp:
       'Demandez à l’élève de rouvrir l’application pour avoir un nouveau code.',
     servedHelp: 'Rien n’a été débité.',
+    offlineHelp:
+      'Notez chaque nom. Une fois reconnecté, utilisez Saisir un repas passé, dans Journée.',
     served: 'Repas servi à {{name}}',
     charged: '{{amount}} débités · solde {{balance}}',
   },
   confirm: {
     title: 'Valider le repas',
     action: 'Valider',
-    balanceAfter: 'Solde après le repas',
     missing: 'Il manque {{amount}} pour ce repas.',
-    priceChanged:
-      'Le prix du repas a changé. Vérifiez-le, puis validez à nouveau.',
-    back: 'Retour au scanner',
+    renewed:
+      'Cet écran est resté ouvert un moment. Vérifiez le prix, puis validez à nouveau.',
   },
   topup: {
     title: 'Saisir une recharge',
     method: 'Mode de paiement',
-    usualAmounts: 'Montants courants',
     action: 'Enregistrer la recharge',
     done: '{{amount}} ajoutés pour {{name}}',
-    offline: 'Pas de connexion. Saisissez la recharge une fois reconnecté',
   },
   earlier: {
     title: 'Saisir un repas passé',
-    help: 'Pour un repas servi sans connexion, jusqu’à {{days}} jours en arrière. Il est débité maintenant, au prix du jour.',
+    help: 'Pour un repas servi sans connexion, jusqu’à {{days}} jours en arrière. {{price}} sont débités maintenant.',
     day: 'Jour du repas',
     action: 'Enregistrer le repas',
     done: 'Repas enregistré pour {{name}}',
-    already: 'Cet élève a déjà un repas ce jour-là',
   },
   history: {
     period: 'Période',
@@ -204,15 +196,12 @@ const fr: typeof en = {
     allTypes: 'Tous les types',
     allStudents: 'Tous les élèves',
     chooseStudent: 'Choisir un élève',
-    clearStudent: '{{name}} : afficher tous les élèves',
     totals: 'Totaux par mode',
-    meals: 'Repas ({{count}})',
-    other: 'Transferts et soldes initiaux',
+    onBalance: 'Repas et autres',
     export: 'Exporter en CSV',
     fileName: 'operations',
     empty: 'Aucune opération ne correspond',
     emptyHelp: 'Choisissez une période plus longue ou retirez un filtre.',
-    showAll: 'Tout afficher',
   },
   undo: {
     open: 'Annuler l’opération',

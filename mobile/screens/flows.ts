@@ -2,8 +2,9 @@ import type { User } from '@cafeteria/contract';
 import type { Flow } from '../models/flow';
 import { accountFlow } from './account/flow';
 import { linkedFlow, signedOutFlow } from './auth/flow';
+import { officeFlow } from './office/flow';
 import { parentFlow, receiptFlow } from './parent/flow';
-import { officeFlow, staffFlow } from './staff/flow';
+import { staffFlow } from './staff/flow';
 import { studentFlow } from './student/flow';
 
 const ROLE_FLOWS = {

@@ -1,13 +1,12 @@
 import {
   errorText,
-  routes,
   type Transaction,
   type TransactionDetail,
 } from '@cafeteria/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../context/connection';
-import { useQuery } from '../../context/useQuery';
+import { useSchoolDay, useStudent } from '../../context/schoolQueries';
 import { useUser } from '../../context/useUser';
 import { useFormat } from '../../utils/useFormat';
 import { Button } from '../Button';
@@ -22,11 +21,9 @@ function UndoAction({ transaction }: { transaction: Transaction }): ReactNode {
   const { isAdmin } = useUser();
   const online = useOnline();
   const [open, setOpen] = useState(false);
-  const today = useQuery(routes.getDashboard, isAdmin ? null : {}, {
-    pollMs: false,
-  }).data?.localDate;
+  const today = useSchoolDay().data;
 
-  if (today && transaction.listedOn < today)
+  if (!isAdmin && today && transaction.listedOn < today)
     return (
       <Text variant="small" color="muted" align="center">
         {errorText('undo_needs_admin', language)}
@@ -58,9 +55,7 @@ function RefundAction({
   const { t } = useTranslation();
   const online = useOnline();
   const [open, setOpen] = useState(false);
-  const student = useQuery(routes.getStudent, {
-    params: { id: transaction.studentId },
-  });
+  const student = useStudent(transaction.studentId);
   return (
     <Loaded query={student}>
       {({ balance }) => (

@@ -29,7 +29,7 @@ export function RefundDialog({
   const { t } = useTranslation();
   const format = useFormat();
 
-  async function refund(amount: number, idempotencyKey: string): Promise<void> {
+  const refund = async (amount: number, idempotencyKey: string): Promise<void> => {
     const { status } = await call(routes.refundTopup, {
       params: { id: topupId },
       body: { studentId, amount },
@@ -39,7 +39,7 @@ export function RefundDialog({
       t(`staff.refund.${status}`, { amount: format.money(amount, currency) }),
       { kind: TOAST_KINDS[status] },
     );
-  }
+  };
 
   return (
     <AmountDialog

@@ -1,0 +1,45 @@
+import {
+  labels,
+  monthRange,
+  type DateRange,
+  type LocalDate,
+  type TransactionType,
+} from '@cafeteria/contract';
+import type { StaffHistoryParams } from '../models/staffParams';
+
+export const TRANSACTION_TYPES = Object.keys(
+  labels.en.type,
+) as TransactionType[];
+
+export type StaffPeriod = 'today' | 'month' | 'all' | 'dates';
+
+export interface StaffHistoryFilter extends Partial<DateRange> {
+  type?: TransactionType;
+  studentId?: string;
+}
+
+export function periodOf({
+  period,
+  from,
+  to,
+}: StaffHistoryParams): StaffPeriod {
+  return from && to ? 'dates' : (period ?? 'today');
+}
+
+/** What the server is asked for, given the screen's parameters. */
+export function filterOf(
+  params: StaffHistoryParams,
+  today: LocalDate,
+): StaffHistoryFilter {
+  const ranges = {
+    today: { from: today, to: today },
+    month: monthRange(today),
+    all: {},
+    dates: { from: params.from, to: params.to },
+  };
+  return {
+    ...ranges[periodOf(params)],
+    type: params.type,
+    studentId: params.studentId,
+  };
+}
