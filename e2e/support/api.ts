@@ -177,3 +177,23 @@ export function setClock(server: Server, now: Date | number) {
     now: new Date(now).toISOString(),
   });
 }
+
+/** Gives a student an account, and gives its address. */
+export async function invitedStudent(
+  server: Server,
+  admin: Api,
+  studentId: string,
+) {
+  const email = `student-${randomUUID().slice(0, 8)}@example.test`;
+  const link = await readMailAfter(server, email, EMAILED_LINK, () =>
+    admin.post(`/students/${studentId}/invitation`, { email }),
+  );
+  const token = new URL(link).searchParams.get('token');
+  await request(server, 'POST', '/auth/accept-invitation', {
+    token,
+    name: 'Noa Martin',
+    password: PASSWORD,
+    consent: true,
+  });
+  return email;
+}

@@ -13,7 +13,7 @@ import { Text } from './Text';
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, padding: 8, paddingVertical: GUTTER },
+  content: { flexGrow: 1, paddingHorizontal: '3%', paddingVertical: GUTTER },
   card: { width: '100%', maxWidth: 400 },
 });
 

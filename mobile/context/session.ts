@@ -8,6 +8,7 @@ import { deleteSavedFiles } from '../storage/files';
 import { readRefreshToken } from '../storage/refreshToken';
 import { storedValue } from '../storage/storedValue';
 import { closeCache, openCache } from './cache';
+import { useQuestion } from './confirmation';
 
 /** Why the user is at Sign in without having chosen to sign out. */
 export type SignOutReason = 'expired' | 'deleted' | 'passwordReset';
@@ -39,6 +40,7 @@ export async function forgetSession(
 ): Promise<void> {
   useSession.setState({ user: null, signOutReason });
   closeCache();
+  useQuestion.getState().question?.answer(false);
   await Promise.all([setTokens(null), deviceStorage.clear()]);
   deleteSavedFiles();
 }

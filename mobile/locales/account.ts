@@ -15,8 +15,10 @@ const en = {
   downloadName: 'my-cafeteria-data.json',
   alerts: {
     label: 'Notifications',
-    hint: 'When a child’s balance runs low',
+    hint: 'Low-balance alerts',
     blocked: 'Off in system settings',
+    emailOnly: 'Alerts still reach you by email.',
+    allow: 'Allow',
     openSettings: 'Open settings',
     channel: 'Low balance',
   },
@@ -70,8 +72,10 @@ const fr: typeof en = {
   downloadName: 'mes-donnees-cantine.json',
   alerts: {
     label: 'Notifications',
-    hint: 'Quand le solde d’un enfant est bas',
+    hint: 'Alertes de solde bas',
     blocked: 'Désactivées dans les réglages du système',
+    emailOnly: 'Les alertes vous parviennent toujours par e-mail.',
+    allow: 'Autoriser',
     openSettings: 'Ouvrir les réglages',
     channel: 'Solde bas',
   },

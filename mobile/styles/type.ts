@@ -32,6 +32,7 @@ export const typeScale = {
   label: { fontFamily: fonts.semibold, fontSize: 14 },
   small: { fontFamily: fonts.regular, fontSize: 14 },
   tag: { fontFamily: fonts.semibold, fontSize: 12 },
-  caption: { fontFamily: fonts.regular, fontSize: 12 },
+  // Spaced, or a decimal point is lost between its digits at this size.
+  caption: { fontFamily: fonts.regular, fontSize: 12, letterSpacing: 0.3 },
 } as const;
 export type TextVariant = keyof typeof typeScale;

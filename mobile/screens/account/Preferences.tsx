@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/Card';
 import { LanguageChips } from '../../components/LanguageChips';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { useAlertPermission } from '../../context/useAlertPermission';
 import { useSave } from '../../context/useSave';
 import { useUser } from '../../context/useUser';
@@ -25,7 +26,8 @@ function AlertsRow(): ReactNode {
   const { t } = useTranslation();
   const { notificationsEnabled } = useUser();
   const { permission, request } = useAlertPermission();
-  const blocked = permission === 'denied';
+  // The switch stays usable meanwhile, since it governs the emails too.
+  const blocked = permission === 'denied' || permission === 'undetermined';
   const save = useSave(
     async (enabled: boolean) => {
       await saveAccount({ notificationsEnabled: enabled });
@@ -43,8 +45,7 @@ function AlertsRow(): ReactNode {
       trailing={
         <Switch
           aria-label={t('account.alerts.label')}
-          value={notificationsEnabled && !blocked}
-          disabled={blocked}
+          value={notificationsEnabled}
           onValueChange={save.run}
           trackColor={{ true: colors.blue, false: colors.outline }}
           thumbColor={colors.white}
@@ -57,11 +58,20 @@ function AlertsRow(): ReactNode {
         />
       }
     >
+      {blocked && notificationsEnabled && (
+        <Text variant="small" color="muted">
+          {t('account.alerts.emailOnly')}
+        </Text>
+      )}
       {blocked && (
         <Button
           variant="link"
-          label={t('account.alerts.openSettings')}
-          onPress={openSettings}
+          label={t(
+            permission === 'denied'
+              ? 'account.alerts.openSettings'
+              : 'account.alerts.allow',
+          )}
+          onPress={permission === 'denied' ? openSettings : request}
           style={styles.settings}
         />
       )}

@@ -70,3 +70,20 @@ export const server = {
     http.defaults.adapter = adapter as any;
   },
 };
+
+/** A handler whose reply the test gives when it chooses. */
+export function later() {
+  let give;
+  let onAsked;
+  const reply = new Promise(resolve => {
+    give = resolve;
+  });
+  const asked = new Promise(resolve => {
+    onAsked = resolve;
+  });
+  const handler = () => {
+    onAsked();
+    return reply;
+  };
+  return { handler, asked, give };
+}
