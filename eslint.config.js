@@ -105,6 +105,7 @@ export default [
     rules: {
       'react/react-in-jsx-scope': 'off',
       'react/jsx-uses-react': 'off',
+      'react/jsx-no-bind': 'off',
       'react/require-default-props': 'off',
       'react/jsx-props-no-spreading': 'off',
     },
@@ -117,11 +118,13 @@ export default [
     files: ['server/src/cli/**', 'scripts/**', 'bench/**'],
     rules: { 'no-console': 'off' },
   },
+  { files: ['bench/**'], rules: { 'import-x/no-relative-packages': 'off' } },
   { ...tseslint.configs.disableTypeChecked, files: [...tests, '*.config.ts'] },
   {
     files: tests,
     languageOptions: { globals: { ...globals.jest, ...globals.browser } },
     rules: {
+      'import-x/no-relative-packages': 'off',
       '@typescript-eslint/no-explicit-any': 'off',
       '@typescript-eslint/explicit-module-boundary-types': 'off',
     },

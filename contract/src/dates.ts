@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
@@ -23,10 +22,25 @@ const toUtc = (date: LocalDate): Date => new Date(`${date}T00:00:00Z`);
 const fromUtc = (instant: number): LocalDate =>
   new Date(instant).toISOString().slice(0, 10);
 
-function wallClock(instant: number | string, timezone: string): string {
-  const date = new Date(instant);
-  const offsetMs = tzOffset(timezone, date) * MINUTE_MS;
-  return new Date(date.getTime() + offsetMs).toISOString();
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** `YYYY-MM-DD HH:MM`, from the part of Intl that phones have too. */
+function wallClock(instant: number | string, timeZone: string): string {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  clocks.set(timeZone, clock);
+  const [day, month, year, hour, minute] =
+    clock.format(new Date(instant)).match(/\d+/g) ?? [];
+  return `${year}-${month}-${day} ${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 export function localDateAt(

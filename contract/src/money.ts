@@ -34,7 +34,7 @@ export const openingAmount = zeroOrMore.max(
 
 export type ParsedAmount = { amount: number } | { error: ErrorCode };
 
-const CURRENCY_MARK = '(?:[A-Z]{0,2}[€$£]|[A-Z]{3})';
+const CURRENCY_MARK = '(?:[A-Z]{0,2}[€$£][A-Z]{0,2}|[A-Z]{3})';
 const AROUND_NUMBER = new RegExp(
   `^${CURRENCY_MARK} ?| ?${CURRENCY_MARK}$`,
   'i',

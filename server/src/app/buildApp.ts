@@ -8,7 +8,7 @@ import Fastify, {
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import { version } from '../../../package.json';
+import { version } from '../../package.json';
 import { endpoint, type Endpoint } from '../access/endpoint';
 import { accountEndpoints } from '../accounts/endpoints';
 import { counterEndpoints } from '../counter/endpoints';
@@ -75,8 +75,9 @@ export async function buildApp(
   services: Services,
   options: AppOptions = {},
 ): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance,
     // Fastify's own lines hold the address and the query string.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_MAX_BYTES,

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { description, version } from '../../../package.json';
+import { version } from '../../package.json';
 import { codeOf } from '../platform/errors';
 import { demo } from './demo';
 import { backup, restore, verify } from './safekeeping';
@@ -7,7 +7,7 @@ import * as schools from './school';
 import { serve } from './serve';
 
 const program = new Command('cafeteria')
-  .description(description)
+  .description('School cafeteria accounts, top-ups and check-ins')
   .version(version);
 
 program

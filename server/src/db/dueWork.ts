@@ -49,7 +49,7 @@ export async function forEachDueBatch<Table extends Queue>(
       .where('id', 'in', eb => eb.selectFrom('due').select('id'))
       .returningAll()
       .execute();
-    if (rows.length > 0) await work(rows as Tables[Table][]);
+    if (rows.length > 0) await work(rows);
     if (rows.length < CLAIM_MAX) return;
   }
 }

@@ -28,10 +28,11 @@ const en = {
   closing: 'Closing balance',
   meals: 'Meals',
   noEntries: 'No entries in this period.',
-  zone: (timezone: string) => `Dates and times are the school’s (${timezone}).`,
-  period: (from: string, to: string) => `${from} to ${to}`,
-  page: (page: number, pages: number) => `Page ${page} of ${pages}`,
-  lateMeal: (date: string) => `Meal of ${date}, recorded late`,
+  zone: (timezone: string): string =>
+    `Dates and times are the school’s (${timezone}).`,
+  period: (from: string, to: string): string => `${from} to ${to}`,
+  page: (page: number, pages: number): string => `Page ${page} of ${pages}`,
+  lateMeal: (date: string): string => `Meal of ${date}, recorded late`,
 };
 
 const fr: typeof en = {

@@ -28,7 +28,7 @@ export function coalesce<In, Out>(
       });
     } catch (error) {
       // Each call gets a run of its own, so that one cannot fail the others.
-      if (batch.length > 1) batch.forEach(call => void runBatch([call]));
+      if (batch.length > 1) for (const call of batch) void runBatch([call]);
       else batch[0]?.reject(error);
     }
   }

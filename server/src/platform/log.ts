@@ -1,4 +1,9 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import {
+  destination as fileDestination,
+  pino,
+  type DestinationStream,
+  type Logger,
+} from 'pino';
 import { codeOf } from './errors';
 
 /** Drivers attach rows and addresses to their errors, so only these parts are kept. */
@@ -11,9 +16,17 @@ function describeError(error: unknown): object {
   };
 }
 
+function standardOutput(): DestinationStream {
+  // A full disk under the log loses lines, and must not stop the tills.
+  return fileDestination({ dest: 1, maxLength: 1024 * 1024 }).on(
+    'error',
+    () => undefined,
+  );
+}
+
 export function createLog(
   level: string,
-  destination?: DestinationStream,
+  destination = standardOutput(),
 ): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }

@@ -1,6 +1,6 @@
-import { IMPORT_MAX_ROWS } from '@cafeteria/contract';
+import { IMPORT_MAX_BYTES, IMPORT_MAX_ROWS } from '@cafeteria/contract';
 import iconv from 'iconv-lite';
-import jschardet from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { Refusal } from '../../platform/errors';
 import { layoutOf, type Column, type Layout } from './columns';
@@ -18,8 +18,10 @@ export interface TableRow {
 }
 
 function decode(bytes: Buffer): string {
-  const { encoding } = jschardet.detect(bytes, {
-    detectEncodings: ['UTF-8', 'windows-1252', 'UTF-16LE'],
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-16', 'cp1252'],
+    // A list's only accent may be on its last line.
+    maxBytes: IMPORT_MAX_BYTES,
   });
   const text = iconv.decode(bytes, encoding ?? 'UTF-8');
   if (text.includes('\0')) throw new Refusal('import_not_text');

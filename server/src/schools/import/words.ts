@@ -7,21 +7,22 @@ const en = {
     cardCode: 'Card code',
     openingBalance: 'Opening balance',
   },
-  badValue: (column: string, value: string, cause: string) =>
+  badValue: (column: string, value: string, cause: string): string =>
     value ? `${column} "${value}": ${cause}` : `${column}: ${cause}`,
   quotes: 'A quotation mark is not closed, or stands inside a value',
   extraCells:
     'This row has more cells than the header. Put a value that holds the separator in quotes',
-  oneName: (name: string) =>
+  oneName: (name: string): string =>
     `Write "${name}" as "Last name, First name", or give each its own column`,
-  roundedId: (id: string) =>
+  roundedId: (id: string): string =>
     `A spreadsheet has rounded the id to ${id}. Export the list again, with ids as text`,
-  repeatedId: (id: string, line: number) =>
+  repeatedId: (id: string, line: number): string =>
     `The id ${id} is also on line ${line}`,
-  repeatedCard: (card: string) => `The card ${card} belongs to another student`,
-  lostZeros: (id: string, known: string) =>
+  repeatedCard: (card: string): string =>
+    `The card ${card} belongs to another student`,
+  lostZeros: (id: string, known: string): string =>
     `This student is known as ${known}, not ${id}. A spreadsheet may have dropped the zeros: correct the id`,
-  nameChanged: (id: string, known: string, given: string) =>
+  nameChanged: (id: string, known: string, given: string): string =>
     `The id ${id} belongs to ${known}, but this row says ${given}. Confirm the change of name, or correct the id`,
 };
 
