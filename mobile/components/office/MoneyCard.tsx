@@ -22,7 +22,10 @@ export function MoneyCard({
   const [payingOut, setPayingOut] = useState(false);
   const { id: studentId, balance, status } = student;
 
-  const payOut = async (amount: number, idempotencyKey: string): Promise<void> => {
+  const payOut = async (
+    amount: number,
+    idempotencyKey: string,
+  ): Promise<void> => {
     await call(routes.payOut, { body: { studentId, amount }, idempotencyKey });
     toast(t('office.payout.done', { amount: format.money(amount, currency) }));
   };

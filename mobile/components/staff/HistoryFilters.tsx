@@ -11,7 +11,7 @@ import { Button } from '../Button';
 import { DateRangeDialog } from '../calendar/DateRangeDialog';
 import { Chip, PeriodSwitch } from '../Chips';
 import { Dialog } from '../Dialog';
-import { Select } from '../forms/Select';
+import { MenuChip } from '../MenuChip';
 import { StudentChoice } from './StudentChoice';
 
 interface Props {
@@ -71,8 +71,8 @@ export function HistoryFilters({
           selected={Boolean(params.studentId)}
           onPress={() => setDialog('student')}
         />
-      </View>
-      <Select
+      <MenuChip
+ chosenLabel={params.type && format.labels.type[params.type]}
         label={t('staff.history.type')}
         options={[
           { value: undefined, label: t('staff.history.allTypes') },
@@ -84,6 +84,7 @@ export function HistoryFilters({
         value={params.type}
         onChange={type => onChange({ type })}
       />
+      </View>
       {dialog === 'dates' && (
         <DateRangeDialog
           value={dates}

@@ -29,7 +29,10 @@ export function RefundDialog({
   const { t } = useTranslation();
   const format = useFormat();
 
-  const refund = async (amount: number, idempotencyKey: string): Promise<void> => {
+  const refund = async (
+    amount: number,
+    idempotencyKey: string,
+  ): Promise<void> => {
     const { status } = await call(routes.refundTopup, {
       params: { id: topupId },
       body: { studentId, amount },

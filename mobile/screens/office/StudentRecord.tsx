@@ -17,7 +17,7 @@ import { LeavingCard } from '../../components/office/LeavingCard';
 import { MoneyCard } from '../../components/office/MoneyCard';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
-import { TransactionRow } from '../../components/transactions/TransactionRow';
+import { TransactionRows } from '../../components/transactions/TransactionRows';
 import { both, useSchool, useStudent } from '../../context/schoolQueries';
 import { useQuery } from '../../context/useQuery';
 import type { ScreenProps } from '../../models/navigation';
@@ -72,11 +72,7 @@ function RecentEntries({ studentId }: { studentId: string }): ReactNode {
       }}
     >
       <Loaded query={recent}>
-        {({ items }) =>
-          items.map(entry => (
-            <TransactionRow key={entry.id} transaction={entry} showDate />
-          ))
-        }
+        {({ items }) => <TransactionRows entries={items} />}
       </Loaded>
     </SectionCard>
   );
