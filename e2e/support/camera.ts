@@ -8,17 +8,18 @@ import { onTestFinished } from 'vitest';
 const WIDTH = 640;
 const HEIGHT = 480;
 const WHITE = 235;
+const DIM = 80;
 const BLACK = 16;
 const NO_COLOUR = 128;
 
 /** One byte of brightness a pixel, row by row. */
 type Frame = Buffer;
 
-export const blankFrame = (): Frame => Buffer.alloc(WIDTH * HEIGHT, WHITE);
+export const blankFrame = (): Frame => Buffer.alloc(WIDTH * HEIGHT, DIM);
 
 /** Draws rows of modules in the middle of a frame, leaving a quiet zone. */
 function frameOf(rows: number[][], rowHeight?: number): Frame {
-  const frame = blankFrame();
+  const frame = Buffer.alloc(WIDTH * HEIGHT, WHITE);
   const columns = rows[0].length;
   const room = rowHeight ? WIDTH : HEIGHT;
   const unit = Math.floor((room * 0.8) / columns);

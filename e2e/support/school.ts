@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { auth } from '../../mobile/locales/auth';
 import { office } from '../../mobile/locales/office';
+import { parent } from '../../mobile/locales/parent';
 import { staff } from '../../mobile/locales/staff';
 import {
   EMAILED_LINK,
@@ -10,14 +11,18 @@ import {
   request,
   type Api,
 } from './api';
-import { button, input, tab } from './browser';
+import { button, input, see, tab } from './browser';
 import type { Server } from './server';
+import { enterCode } from './signIn';
 
 type Language = keyof typeof staff;
 
 /** A row or button whose name holds these words. */
 export const row = (page: Page, words: string) =>
   page.getByRole('button').filter({ hasText: words, visible: true }).first();
+
+const studentRow = (page: Page, name: string) =>
+  button(page, new RegExp(`^${name}.* · `)).first();
 
 export const inDialog = (page: Page, name: string | RegExp) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -39,7 +44,7 @@ export async function pickStudent(
   language: Language = 'en',
 ) {
   await input(page, staff[language].search.label).fill(name);
-  await row(page, name).click();
+  await studentRow(page, name).click();
 }
 
 /** Types a code and Enter, as a keyboard-style scanner does. */
@@ -55,7 +60,7 @@ export async function openStudent(
 ) {
   await tab(page, staff[language].tabs.students).click();
   await input(page, office[language].students.search).fill(name);
-  await row(page, name).click();
+  await studentRow(page, name).click();
 }
 
 export async function chooseFile(
@@ -89,6 +94,24 @@ export async function fillNewAccount(page: Page, name: string) {
   await button(page, auth.en.register.submit).click();
 }
 
+/** From Sign in to Parent home with one child. `readCode` reads the mail that `submit` causes. */
+export async function registerAndLink(
+  page: Page,
+  email: string,
+  linkCode: string,
+  readCode: (submit: () => Promise<void>) => Promise<string>,
+) {
+  await button(page, auth.en.register.link).click();
+  await input(page, auth.en.name).waitFor();
+  await input(page, auth.en.email).fill(email);
+  await enterCode(page, await readCode(() => fillNewAccount(page, 'Robin')));
+  await see(page, parent.en.home.linkFirst);
+  await button(page, /^Link/).click();
+  await input(page, parent.en.link.code).fill(linkCode);
+  await button(page, parent.en.link.title).click();
+  await see(page, parent.en.child.noMealYet);
+}
+
 /** A new student with an account, and the QR code that it shows now. */
 export async function studentWithQr(
   server: Server,
@@ -118,12 +141,12 @@ export async function studentWithQr(
 
 /** Starts an online top-up, and pays it on the sandbox's page. */
 export async function payOnline(
-  parent: Api,
+  payer: Api,
   studentId: string,
   amount: number,
   scenario = 'normal',
 ) {
-  const topup = await parent.post('/topups', { studentId, amount });
+  const topup = await payer.post('/topups', { studentId, amount });
   await fetch(topup.paymentUrl, {
     method: 'POST',
     body: new URLSearchParams({ card: '4242424242424242', scenario }),

@@ -13,6 +13,11 @@ const EMPTY: Till = { scan: null, served: null };
 
 export const useTill = create<Till>(() => EMPTY);
 
+export function forgetServed(transactionId: string): void {
+  if (useTill.getState().served?.id === transactionId)
+    useTill.setState({ served: null });
+}
+
 useSession.subscribe((now, before) => {
   if (now.user?.id !== before.user?.id) useTill.setState(EMPTY);
 });

@@ -281,7 +281,7 @@ const fr: typeof en = {
   },
   record: {
     edit: 'Modifier',
-    archivedNotice: 'Cet élève est archivé : ni repas ni recharge.',
+    archivedNotice: 'Cet élève est archivé : ni repas ni recharge.',
     erasedNotice:
       'Les données personnelles de cet élève sont effacées. Les opérations restent pour la comptabilité.',
     entries: 'Opérations',
@@ -292,7 +292,7 @@ const fr: typeof en = {
     access: 'Carte et compte',
     printCard: 'Imprimer la carte',
     reissue: 'Émettre une nouvelle carte',
-    reissueTitle: 'Émettre une nouvelle carte ?',
+    reissueTitle: 'Émettre une nouvelle carte ?',
     reissueMessage: 'La carte {{card}} cesse aussitôt de fonctionner.',
     reissued: 'Nouvelle carte émise. Imprimez-la pour l’élève',
     invite: 'Inviter l’élève',
@@ -301,14 +301,14 @@ const fr: typeof en = {
     hasAccount: 'L’élève a un compte',
     leaving: 'Départ de l’école',
     archive: 'Archiver',
-    archiveTitle: 'Archiver {{name}} ?',
+    archiveTitle: 'Archiver {{name}} ?',
     archiveMessage:
       'Les repas et les recharges s’arrêtent. Les responsables voient toujours l’historique, et le solde de {{balance}} reste jusqu’à son remboursement ou son transfert.',
     archived: 'Élève archivé',
     restore: 'Réactiver',
     restored: 'Élève réactivé',
     erase: 'Effacer les données personnelles',
-    eraseTitle: 'Effacer les données de {{name}} ?',
+    eraseTitle: 'Effacer les données de {{name}} ?',
     eraseMessage:
       'Le nom, la carte, le compte et les liens avec les responsables sont supprimés définitivement. Les opérations restent, sans nom.',
     eraseAction: 'Effacer définitivement',
@@ -319,7 +319,7 @@ const fr: typeof en = {
     none: 'Aucun responsable n’est lié. Donnez un code de liaison à chacun.',
     remove: 'Retirer',
     removeNamed: 'Retirer {{name}}',
-    removeTitle: 'Retirer {{name}} ?',
+    removeTitle: 'Retirer {{name}} ?',
     removeMessage:
       'Cette personne ne verra plus cet élève. Il lui faudra un nouveau code pour le lier à nouveau.',
     removed: 'Responsable retiré',
@@ -350,7 +350,7 @@ const fr: typeof en = {
   },
   import: {
     title: 'Importer des élèves',
-    help: 'Choisissez la liste de l’école, enregistrée en CSV : 10 000 lignes et 5 Mo au plus. Un aperçu s’affiche avant tout changement.',
+    help: 'Choisissez la liste de l’école, enregistrée en CSV : 10 000 lignes et 5 Mo au plus. Un aperçu s’affiche avant tout changement.',
     columns:
       'Il lui faut les colonnes Identifiant, Prénom et Nom. Classe, Carte et Solde initial sont facultatives.',
     known:
@@ -365,12 +365,12 @@ const fr: typeof en = {
     blocked:
       'Rien n’est importé tant qu’il reste un problème. Corrigez ces lignes dans le fichier, puis choisissez-le à nouveau.',
     namesChanged:
-      'Certains identifiants sont connus sous un autre nom. Un tableur a pu changer 00042 en 42 : vérifiez chacun.',
+      'Certains identifiants sont connus sous un autre nom. Un tableur a pu changer 00042 en 42 : vérifiez chacun.',
     confirmNames: 'Ce sont les mêmes élèves. Utiliser les nouveaux noms',
     nothingNew: 'Cette liste ne change rien.',
     action: 'Importer la liste',
     doneTitle: 'La liste est importée',
-    doneMessage: 'Nouveaux : {{created}} · Modifiés : {{updated}}',
+    doneMessage: 'Nouveaux : {{created}} · Modifiés : {{updated}}',
   },
   print: {
     title: 'Imprimer cartes et courriers',
@@ -391,22 +391,22 @@ const fr: typeof en = {
     inviteHelp:
       'Cette personne reçoit par e-mail un lien pour choisir son mot de passe.',
     makeAdmin:
-      'Administrateur : gère aussi les élèves, le personnel et les remboursements',
+      'Administrateur : gère aussi les élèves, le personnel et les remboursements',
     admin: 'Administrateur',
     you: 'Vous',
     invited: 'Invité',
     disabled: 'Désactivé',
     withdraw: 'Retirer',
-    withdrawTitle: 'Retirer l’invitation de {{name}} ?',
+    withdrawTitle: 'Retirer l’invitation de {{name}} ?',
     withdrawMessage: 'Le lien reçu par e-mail cesse de fonctionner.',
     withdrawDone: 'Invitation retirée',
     disable: 'Désactiver',
-    disableTitle: 'Désactiver {{name}} ?',
+    disableTitle: 'Désactiver {{name}} ?',
     disableMessage:
       'Cette personne est aussitôt déconnectée et ne peut plus se connecter.',
     disableDone: 'Compte désactivé',
     enable: 'Réactiver',
-    enableTitle: 'Réactiver {{name}} ?',
+    enableTitle: 'Réactiver {{name}} ?',
     enableMessage: 'Cette personne peut se reconnecter avec son mot de passe.',
     enableDone: 'Compte réactivé',
   },
@@ -420,24 +420,24 @@ const fr: typeof en = {
     todo: 'Que faire',
     openEntry: 'Voir l’opération',
     resolve: 'Marquer comme réglé',
-    resolveTitle: 'Marquer comme réglé ?',
+    resolveTitle: 'Marquer comme réglé ?',
     resolveMessage:
       'Ce point quitte définitivement la liste. Aucun solde ne change.',
     resolveMismatch:
-      'Le paiement est clos définitivement et rien n’est crédité. L’avez-vous remboursé chez le prestataire, ou avez-vous saisi une recharge au comptoir ?',
+      'Le paiement est clos définitivement et rien n’est crédité. L’avez-vous remboursé chez le prestataire, ou avez-vous saisi une recharge au comptoir ?',
     resolved: 'Marqué comme réglé',
     kinds: {
       paid_unconfirmed: {
         title: 'Payé, mais non confirmé',
         happened:
-          'Le prestataire a reçu l’argent, mais sa confirmation ne nous est pas parvenue : rien n’est encore crédité.',
-        todo: 'Dans l’interface du prestataire, renvoyez le webhook de ce paiement. Il sera alors crédité tout seul : ne saisissez pas de recharge.',
+          'Le prestataire a reçu l’argent, mais sa confirmation ne nous est pas parvenue : rien n’est encore crédité.',
+        todo: 'Dans l’interface du prestataire, renvoyez le webhook de ce paiement. Il sera alors crédité tout seul : ne saisissez pas de recharge.',
       },
       mismatch: {
         title: 'Paiement non conforme',
         happened:
           'Le montant, la devise ou l’état chez le prestataire diffère de ce qui était demandé au parent. Rien n’a été crédité.',
-        todo: 'Remboursez d’abord le paiement chez le prestataire, ou saisissez une recharge au comptoir du montant reçu. Marquez-le ensuite comme réglé : il sera clos définitivement, sans crédit.',
+        todo: 'Remboursez d’abord le paiement chez le prestataire, ou saisissez une recharge au comptoir du montant reçu. Marquez-le ensuite comme réglé : il sera clos définitivement, sans crédit.',
       },
       unknown_payment: {
         title: 'Paiement inconnu',

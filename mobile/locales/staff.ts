@@ -214,12 +214,12 @@ const fr: typeof en = {
     shortfall:
       '{{amount}} étaient déjà dépensés. L’administrateur les trouvera dans À traiter.',
     meal: {
-      title: 'Annuler ce repas ?',
+      title: 'Annuler ce repas ?',
       message: '{{name}} récupère {{amount}} et pourra repasser au comptoir.',
       action: 'Annuler le repas',
     },
     topup: {
-      title: 'Annuler cette recharge ?',
+      title: 'Annuler cette recharge ?',
       message: '{{amount}} seront repris sur le solde de {{name}}.',
       action: 'Annuler la recharge',
     },

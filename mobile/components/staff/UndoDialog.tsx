@@ -2,6 +2,7 @@ import { routes, type Transaction } from '@cafeteria/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '../../clients/api';
+import { forgetServed } from '../../context/till';
 import { useSave } from '../../context/useSave';
 import { toast } from '../../utils/toast';
 import { useFormat } from '../../utils/useFormat';
@@ -18,13 +19,11 @@ const USUAL_REASONS = {
 interface Props {
   /** A meal or a counter top-up. */
   transaction: Transaction;
-  onUndone?: () => void;
   onClose: () => void;
 }
 
 export function UndoDialog({
   transaction,
-  onUndone,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +50,7 @@ export function UndoDialog({
               : transaction.studentName,
         });
         onClose();
-        onUndone?.();
+        forgetServed(transaction.id);
       },
     },
   );

@@ -120,9 +120,10 @@ export function StudentRecord({
 }: ScreenProps<'StudentRecord'>): ReactNode {
   const { t } = useTranslation();
   const record = both(useStudent(route.params.studentId), useSchool());
+  const named = record.data?.[0].erased === false && record.data[0];
   return (
     <Screen
-      title={record.data ? fullName(record.data[0]) : t('staff.student')}
+      title={named ? fullName(named) : t('staff.student')}
       queries={[record]}
     >
       <Loaded query={record}>

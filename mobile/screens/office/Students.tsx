@@ -17,7 +17,6 @@ import { layout } from '../../styles/layout';
 
 const STATUSES: StudentStatus[] = ['active', 'archived'];
 const TOOLS = [
-  { name: 'add', icon: 'user-plus', screen: 'NewStudent' },
   { name: 'import', icon: 'upload', screen: 'ImportStudents' },
   { name: 'print', icon: 'printer', screen: 'PrintClass' },
 ] as const;
@@ -85,6 +84,7 @@ export function Students({
       title={t('staff.tabs.students')}
       scroll={false}
       queries={[search.query]}
+      action={<Button compact icon="plus" label={t('office.students.add')} onPress={() => navigation.navigate('NewStudent')} />}
     >
       <Loaded query={school}>
         {({ currency }) => (

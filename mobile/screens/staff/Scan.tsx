@@ -113,7 +113,6 @@ export function Scan({ navigation }: ScreenProps<'Scan'>): ReactNode {
       {undoing && (
         <UndoDialog
           transaction={undoing}
-          onUndone={() => useTill.setState({ served: null })}
           onClose={() => setUndoing(null)}
         />
       )}
