@@ -80,12 +80,15 @@ test('acceptance check 10: offline, Scan shows the bar and Confirm is disabled',
   await expect.poll(() => button(page, 'Confirm').isEnabled()).toBe(true);
 
   await page.context().setOffline(true);
-  for (const leave of [() => button(page, 'Cancel').click(), () => {}]) {
+  const expectOffline = async () => {
     await see(page, /Offline – last updated/);
     await see(page, 'No connection, serve and record later');
     expect(await button(page, 'Confirm').isDisabled()).toBe(true);
-    await leave();
-  }
+  };
+  await expectOffline();
+  await button(page, 'Cancel').click();
+  await see(page, 'Note each name');
+  await expectOffline();
   await tab(page, 'Dashboard').click();
   await row(page, 'Record top-up').click();
   expect(await button(page, 'Save top-up').isDisabled()).toBe(true);

@@ -129,7 +129,11 @@ test('an import waits for its problems to be fixed and its names confirmed', asy
   await see(page, /^Line 3$/);
   expect(await button(page, 'Import the list').count()).toBe(0);
 
-  await chooseFile(page, 'Choose another file', `${HEADER}\n901,Ulla,Berg,2A,4.50`);
+  await chooseFile(
+    page,
+    'Choose another file',
+    `${HEADER}\n901,Ulla,Berg,2A,4.50`,
+  );
   await button(page, 'Import the list').click();
   await see(page, 'New: 1 · Updated: 0');
   const [before] = await find('Ulla');

@@ -48,7 +48,9 @@ test('a parent tops up, a meal is served, and the parent sees both', async () =>
   await sheet.getByLabel('Card number').fill('4242424242424242');
   await sheet.getByRole('button', { name: /^Pay/ }).click();
   await see(phone, 'Success');
-  expect(await valueOf(phone, 'New balance for Tomás Ferreira')).toMatch(/^€20\.00/);
+  expect(await valueOf(phone, 'New balance for Tomás Ferreira')).toMatch(
+    /^€20\.00/,
+  );
   await button(phone, 'Done').click();
   await see(phone, 'No meal yet');
   let reloads = 0;

@@ -1,7 +1,7 @@
 import { describe, test } from 'vitest';
-import { errorText, labels } from '../../contract/src';
-import { common } from '../../mobile/locales/common';
-import { staff } from '../../mobile/locales/staff';
+import { errorText, labels } from '@cafeteria/contract';
+import { common } from '@cafeteria/mobile/locales/common';
+import { staff } from '@cafeteria/mobile/locales/staff';
 import {
   apiAs,
   button,

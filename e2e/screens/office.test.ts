@@ -1,14 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { errorText, labels } from '../../contract/src';
-import { common } from '../../mobile/locales/common';
-import { office } from '../../mobile/locales/office';
-import { staff } from '../../mobile/locales/staff';
+import { errorText, labels } from '@cafeteria/contract';
+import { common } from '@cafeteria/mobile/locales/common';
+import { office } from '@cafeteria/mobile/locales/office';
+import { staff } from '@cafeteria/mobile/locales/staff';
 import {
   apiAs,
   button,
   capture,
   demoServer,
-  input,
   newParent,
   newStudent,
   openAs,

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
-import { auth } from '../../mobile/locales/auth';
-import { office } from '../../mobile/locales/office';
-import { parent } from '../../mobile/locales/parent';
-import { staff } from '../../mobile/locales/staff';
+import { auth } from '@cafeteria/mobile/locales/auth';
+import { office } from '@cafeteria/mobile/locales/office';
+import { parent } from '@cafeteria/mobile/locales/parent';
+import { staff } from '@cafeteria/mobile/locales/staff';
 import {
   EMAILED_LINK,
   newStudent,

@@ -29,7 +29,11 @@ export async function startSmtp() {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     /** Does something that sends an email, and gives what `pattern` finds in it. */
-    async readAfter(to: string, pattern: RegExp, action: () => Promise<unknown>) {
+    async readAfter(
+      to: string,
+      pattern: RegExp,
+      action: () => Promise<unknown>,
+    ) {
       const before = received.length;
       const found = () =>
         received

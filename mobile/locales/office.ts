@@ -253,7 +253,7 @@ const fr: typeof en = {
     done: 'Le repas coûte désormais {{amount}}',
   },
   students: {
-    search: 'Nom, classe, carte ou identifiant',
+    search: 'Nom, classe ou numéro',
     show: 'Élèves à afficher',
     active: 'Actifs',
     archived: 'Archivés',
@@ -360,7 +360,7 @@ const fr: typeof en = {
     create: 'Nouveau',
     update: 'Modifié',
     unchanged: 'Inchangé',
-    problems: 'Problèmes',
+    problems: 'À revoir',
     line: 'Ligne {{line}}',
     blocked:
       'Rien n’est importé tant qu’il reste un problème. Corrigez ces lignes dans le fichier, puis choisissez-le à nouveau.',

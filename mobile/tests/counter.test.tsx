@@ -106,7 +106,9 @@ describe('the camera', () => {
     const search = screen.getByLabelText('Name or card number');
     fireEvent.changeText(search, 'a');
     fireEvent.changeText(search, 'ada');
-    fireEvent.press(await screen.findByText('Ada Martin', {}, { timeout: 20_000 }));
+    fireEvent.press(
+      await screen.findByText('Ada Martin', {}, { timeout: 20_000 }),
+    );
     await settle();
     expect(button('Confirm')).toBeEnabled();
     expect(server.requestsTo(routes.listStudents)).toHaveLength(1);
@@ -190,14 +192,16 @@ test('acceptance check 10: offline, Scan shows the bar and Confirm is disabled',
   await open('Scan');
   await read('Ada');
   await setOnline(false);
-  for (const next of ['Cancel', 'Confirm']) {
+  const expectOffline = () => {
     expect(screen.getByText(/Offline – last updated/)).toBeVisible();
     expect(
       screen.getByText('No connection, serve and record later'),
     ).toBeVisible();
     expect(button('Confirm')).toBeDisabled();
-    await press(next);
-  }
+  };
+  expectOffline();
+  await press('Cancel');
+  expectOffline();
   expect(cameras()).toHaveLength(0);
   expect(server.requestsTo(routes.checkIn)).toEqual([]);
 });

@@ -71,19 +71,19 @@ export function HistoryFilters({
           selected={Boolean(params.studentId)}
           onPress={() => setDialog('student')}
         />
-      <MenuChip
- chosenLabel={params.type && format.labels.type[params.type]}
-        label={t('staff.history.type')}
-        options={[
-          { value: undefined, label: t('staff.history.allTypes') },
-          ...TRANSACTION_TYPES.map(value => ({
-            value,
-            label: format.labels.type[value],
-          })),
-        ]}
-        value={params.type}
-        onChange={type => onChange({ type })}
-      />
+        <MenuChip
+          chosenLabel={params.type && format.labels.type[params.type]}
+          label={t('staff.history.type')}
+          options={[
+            { value: undefined, label: t('staff.history.allTypes') },
+            ...TRANSACTION_TYPES.map(value => ({
+              value,
+              label: format.labels.type[value],
+            })),
+          ]}
+          value={params.type}
+          onChange={type => onChange({ type })}
+        />
       </View>
       {dialog === 'dates' && (
         <DateRangeDialog

@@ -23,7 +23,7 @@ export function MealSummary({ student, price, currency }: Props): ReactNode {
   return (
     <>
       <Card style={layout.centered}>
-        <Avatar name={name} size={88} />
+        <Avatar name={name} size={72} />
         <View>
           <Text variant="title" level={2} align="center">
             {name}

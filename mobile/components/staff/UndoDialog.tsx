@@ -22,10 +22,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function UndoDialog({
-  transaction,
-  onClose,
-}: Props): ReactNode {
+export function UndoDialog({ transaction, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const kind = transaction.type === 'meal' ? 'meal' : 'topup';

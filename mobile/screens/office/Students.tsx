@@ -84,7 +84,14 @@ export function Students({
       title={t('staff.tabs.students')}
       scroll={false}
       queries={[search.query]}
-      action={<Button compact icon="plus" label={t('office.students.add')} onPress={() => navigation.navigate('NewStudent')} />}
+      action={
+        <Button
+          compact
+          icon="plus"
+          label={t('office.students.add')}
+          onPress={() => navigation.navigate('NewStudent')}
+        />
+      }
     >
       <Loaded query={school}>
         {({ currency }) => (

@@ -35,6 +35,21 @@ function Refusal({ error }: { error: ApiError }): ReactNode {
   return <Banner kind="error" message={error.text} />;
 }
 
+/** Shows the cashier that nothing can be confirmed, and what to do meanwhile. */
+function OfflineTill(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner
+        kind="warning"
+        title={t('staff.offline')}
+        message={t('staff.scan.offlineHelp')}
+      />
+      <Button disabled label={t('staff.confirm.action')} onPress={() => {}} />
+    </>
+  );
+}
+
 export function Scan({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
@@ -88,7 +103,7 @@ export function Scan({ navigation }: ScreenProps<'Scan'>): ReactNode {
         </Loaded>
       ) : null}
       {online && reader.refusal && <Refusal error={reader.refusal} />}
-      {served && (
+      {online && served && (
         <ServedBanner meal={served} onUndo={() => setUndoing(served)} />
       )}
       {online ? (
@@ -97,24 +112,10 @@ export function Scan({ navigation }: ScreenProps<'Scan'>): ReactNode {
           onCode={code => undoing ?? reader.read(code)}
         />
       ) : (
-        <>
-          <Banner
-            kind="warning"
-            title={t('staff.offline')}
-            message={t('staff.scan.offlineHelp')}
-          />
-          <Button
-            disabled
-            label={t('staff.confirm.action')}
-            onPress={() => {}}
-          />
-        </>
+        <OfflineTill />
       )}
       {undoing && (
-        <UndoDialog
-          transaction={undoing}
-          onClose={() => setUndoing(null)}
-        />
+        <UndoDialog transaction={undoing} onClose={() => setUndoing(null)} />
       )}
     </Screen>
   );
