@@ -44,6 +44,9 @@ export function Tabs(): ReactNode {
           fontFamily: fonts.semibold,
           fontSize: 11,
           lineHeight: 16,
+          // An admin has five tabs, whose labels need the padding on a small phone.
+          maxWidth: 120,
+          marginHorizontal: -5,
         },
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,
