@@ -1,10 +1,20 @@
 import { expect, test } from 'vitest';
-import { button, demoServer, input, newStudent, openAs, see, tab, text } from '../support';
+import {
+  button,
+  demoServer,
+  input,
+  newStudent,
+  openAs,
+  see,
+  tab,
+  text,
+} from '../support';
 import { newFamily, rows, serveMeal } from '../support/family';
 
 const server = demoServer();
 
-const storedText = page => page.evaluate(() => JSON.stringify({ ...sessionStorage }));
+const storedText = page =>
+  page.evaluate(() => JSON.stringify({ ...sessionStorage }));
 
 test('acceptance check 2: a link code shows the child’s card, and works once', async () => {
   const { admin, email } = await newFamily(server, []);
@@ -26,8 +36,12 @@ test('acceptance check 2: a link code shows the child’s card, and works once',
 });
 
 test('the threshold is edited, and the badge follows it', async () => {
-  const { parent, email, children } = await newFamily(server, [{ balance: 1200 }]);
-  const page = await openAs(server, email, { path: `/app/children/${children[0].id}` });
+  const { parent, email, children } = await newFamily(server, [
+    { balance: 1200 },
+  ]);
+  const page = await openAs(server, email, {
+    path: `/app/children/${children[0].id}`,
+  });
   await button(page, /^Low-balance alert/).click();
   await input(page, 'Alert me below').fill('1.000');
   await button(page, 'Save').click();
@@ -40,18 +54,24 @@ test('the threshold is edited, and the badge follows it', async () => {
 });
 
 test('an archived child keeps the history and the balance, and takes no top-up', async () => {
-  const { admin, email, children } = await newFamily(server, [{ balance: 1000 }]);
+  const { admin, email, children } = await newFamily(server, [
+    { balance: 1000 },
+  ]);
   await serveMeal(admin, children[0]);
   await admin.patch(`/students/${children[0].id}`, { status: 'archived' });
   const page = await openAs(server, email);
   await button(page, /^Noa Martin/).click();
   await see(page, 'Left the school');
-  await expect.poll(() => rows(page).allTextContents()).toEqual([expect.stringContaining('€6.50')]);
+  await expect
+    .poll(() => rows(page).allTextContents())
+    .toEqual([expect.stringContaining('€6.50')]);
   expect(await button(page, 'Top up Noa').count()).toBe(0);
 });
 
 test('what was loaded stays readable after a restart with no server', async () => {
-  const { admin, email, children } = await newFamily(server, [{ balance: 1000 }]);
+  const { admin, email, children } = await newFamily(server, [
+    { balance: 1000 },
+  ]);
   await serveMeal(admin, children[0]);
   const page = await openAs(server, email);
   await see(page, 'Ate today at');
@@ -61,7 +81,9 @@ test('what was loaded stays readable after a restart with no server', async () =
 
   // A phone has the app itself installed, so only its calls fail.
   await page.route('**/*', route =>
-    ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.continue(),
+    ['xhr', 'fetch'].includes(route.request().resourceType())
+      ? route.abort()
+      : route.continue(),
   );
   await page.reload();
   await see(page, /Offline – last updated \d\d:\d\d/);
@@ -81,7 +103,10 @@ test('an unlinked child is dropped from the screens and from storage', async () 
   await tab(page, 'Home').click();
   await button(page, /^Samuel Martin/).click();
   await button(page, 'Unlink').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Unlink' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Unlink' })
+    .click();
   await see(page, 'Samuel was unlinked');
   await button(page, /^Isaure Martin/).waitFor();
   expect(await text(page, 'Samuel Martin').count()).toBe(0);

@@ -8,7 +8,11 @@ const server = demoServer();
 test('a meal in Auckland keeps its day and time on a phone in London', async () => {
   const year = new Date().getUTCFullYear() + 1;
   await setClock(server, Date.parse(`${year}-09-30T23:10:00Z`));
-  const { admin, email, children } = await newFamily(server, [{ balance: 1000 }], 'admin2@demo.test');
+  const { admin, email, children } = await newFamily(
+    server,
+    [{ balance: 1000 }],
+    'admin2@demo.test',
+  );
   await serveMeal(admin, children[0]);
   const page = await openAs(server, email, { timezoneId: 'Europe/London' });
   await see(page, 'Ate today at 12:10');

@@ -22,16 +22,22 @@ async function atTopUp(siblings = []) {
     page,
     balances: async () =>
       Object.fromEntries(
-        (await family.parent.get('/children')).items.map(child => [child.firstName, child.balance]),
+        (await family.parent.get('/children')).items.map(child => [
+          child.firstName,
+          child.balance,
+        ]),
       ),
     statuses: async () =>
       (
-        await family.parent.get(`/students/${studentId}/transactions?type=topup_online`)
+        await family.parent.get(
+          `/students/${studentId}/transactions?type=topup_online`,
+        )
       ).items.map(entry => entry.status),
   };
 }
 
-const pressing = (page, name) => paymentPageAfter(page, () => button(page, name).click());
+const pressing = (page, name) =>
+  paymentPageAfter(page, () => button(page, name).click());
 
 async function startTwenty(page) {
   await button(page, '€20.00').click();
@@ -58,7 +64,9 @@ test('acceptance check 3: an accepted card shows Pending, then a balance of 24.0
   await button(page, 'Done').click();
   await see(page, 'Recent activity');
   await see(page, '€24.00');
-  await expect.poll(() => text(page, 'Your payment has arrived').count()).toBe(0);
+  await expect
+    .poll(() => text(page, 'Your payment has arrived').count())
+    .toBe(0);
 });
 
 test('acceptance check 4: a refused card is marked failed, and the balance stays', async () => {
@@ -150,7 +158,10 @@ test('a blocked pop-up is explained, and can be opened again', async () => {
   const { page } = await atTopUp();
   await page.evaluate(() => {
     const { open } = window;
-    Object.assign(window, { open: () => null, allow: () => Object.assign(window, { open }) });
+    Object.assign(window, {
+      open: () => null,
+      allow: () => Object.assign(window, { open }),
+    });
   });
   await button(page, '€20.00').click();
   await button(page, 'Pay €20.00').click();

@@ -1,10 +1,19 @@
 import { errorText, formatMoney } from '@cafeteria/contract';
 import { describe, expect, test } from 'vitest';
-import { common } from '../../mobile/locales/common';
-import { entries } from '../../mobile/locales/entries';
-import { parent as parentWords } from '../../mobile/locales/parent';
-import { topup } from '../../mobile/locales/topup';
-import { button, capture, demoServer, input, newParent, openAs, see, tab } from '../support';
+import { common } from "@cafeteria/mobile/locales/common";
+import { entries } from "@cafeteria/mobile/locales/entries";
+import { parent as parentWords } from "@cafeteria/mobile/locales/parent";
+import { topup } from "@cafeteria/mobile/locales/topup";
+import {
+  button,
+  capture,
+  demoServer,
+  input,
+  newParent,
+  openAs,
+  see,
+  tab,
+} from '../support';
 import {
   ACCEPTED_CARD,
   newFamily,
@@ -145,10 +154,16 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
       LONG_NAME,
     ]);
     const studentId = children[0].id;
-    const { page, shoot } = await open(email, `/app/children/${studentId}/top-up`);
+    const { page, shoot } = await open(
+      email,
+      `/app/children/${studentId}/top-up`,
+    );
     await button(page, money(2000)).click();
     await shoot('top-up', paying.newBalance);
-    await button(page, paying.addSibling.replace('{{name}}', LONG_NAME.firstName)).click();
+    await button(
+      page,
+      paying.addSibling.replace('{{name}}', LONG_NAME.firstName),
+    ).click();
     await page.getByRole('textbox').last().fill('3');
     await button(page, paying.pay).click();
     await shoot('top-up-refused', errorText('topup_range', language));
@@ -157,7 +172,10 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
       const { id, paymentUrl, transactions } = await parent.post('/topups', {
         studentId,
         amount: 2000,
-        siblings: state === 'succeeded' ? [{ studentId: children[1].id, amount: 28_000 }] : [],
+        siblings:
+          state === 'succeeded'
+            ? [{ studentId: children[1].id, amount: 28_000 }]
+            : [],
       });
       if (card) await payAt(paymentUrl, card, scenario);
       await page.goto(`/app/payments/${id}`);
@@ -181,7 +199,9 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     await page.goto('/');
     await shoot('home-pending', paying.states.paid_unconfirmed.title);
 
-    await (await officeOf(server)).patch(`/students/${studentId}`, { status: 'archived' });
+    await (
+      await officeOf(server)
+    ).patch(`/students/${studentId}`, { status: 'archived' });
     await page.goto(`/app/children/${studentId}`);
     await shoot('child-archived', words.child.archived);
     await page.goto(`/app/children/${studentId}/top-up`);

@@ -57,7 +57,10 @@ export async function paymentPageAfter(
   page: Page,
   press: () => Promise<unknown>,
 ) {
-  const [sheet] = await Promise.all([page.context().waitForEvent('page'), press()]);
+  const [sheet] = await Promise.all([
+    page.context().waitForEvent('page'),
+    press(),
+  ]);
   await sheet.getByLabel('Card number').waitFor();
   return sheet;
 }
@@ -68,7 +71,9 @@ export async function payOnPage(
   scenario = 'normal',
 ) {
   await sheet.getByLabel('Card number').fill(card);
-  await sheet.getByRole('combobox', { name: 'What happens next' }).selectOption(scenario);
+  await sheet
+    .getByRole('combobox', { name: 'What happens next' })
+    .selectOption(scenario);
   await sheet.getByRole('button', { name: 'Pay' }).click();
 }
 

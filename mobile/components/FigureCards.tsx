@@ -7,7 +7,7 @@ import { Text } from './Text';
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   // Two to a line, unless a figure needs the whole line.
-  card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 4 },
+  card: { flexGrow: 1, minWidth: '47.8%', maxWidth: '100%', gap: 4 },
   // Words wrap to the card; only the figure decides its width.
   words: { width: 0, minWidth: '100%' },
 });

@@ -21,7 +21,6 @@ export function MenuChip<Value>({
   return (
     <>
       <Chip
-        icon="chevron-down"
         label={chosenLabel ?? choice.label}
         selected={chosenLabel !== undefined}
         onPress={() => setOpen(true)}

@@ -54,6 +54,7 @@ export function useWatchedPayment(id: string): Query<Topup> {
   const check = useThrottledCallback(() => {
     call(routes.checkTopup, { params: { id } }).then(refetch, () => {});
   }, CHECK_GAP_MS);
+  useEffect(() => check.cancel, [check]);
   const checking = visible && online && known !== undefined && !paid;
   useEffect(() => {
     if (!checking) return undefined;

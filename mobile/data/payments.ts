@@ -11,7 +11,9 @@ export type PaymentState = TopupDetail | 'succeeded';
 
 export const USUAL_AMOUNTS = [1000, 2000, 5000];
 
-export function stateOf({ detail }: Pick<Topup, 'detail'>): PaymentState {
+export function stateOf({ detail, payable }: Topup): PaymentState {
+  // The page has expired, but the bank's own check may still be running.
+  if (detail === 'awaiting_payment' && !payable) return 'processing';
   return detail ?? 'succeeded';
 }
 

@@ -16,7 +16,12 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6].map(offset => shiftDays(A_MONDAY, offset));
 const styles = StyleSheet.create({
   calendar: { paddingLeft: 0, paddingRight: 0 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  day: { alignSelf: 'stretch', height: TOUCH_TARGET, borderRadius: 10 },
+  day: {
+    alignSelf: 'stretch',
+    marginHorizontal: 1,
+    height: TOUCH_TARGET,
+    borderRadius: 10,
+  },
   selected: { backgroundColor: colors.blue },
   dot: {
     position: 'absolute',

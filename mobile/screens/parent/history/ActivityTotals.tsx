@@ -9,7 +9,7 @@ import { useFormat } from '../../../utils/useFormat';
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  figure: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   next: { paddingTop: 8 },
 });
 
@@ -28,10 +28,9 @@ function CurrencyTotals({
       label: t('parent.statement.spentOn', { count: totals.meals }),
       amount: totals.spent,
     },
-    ...(totals.other === 0
-      ? []
-      : [{ label: t('parent.figures.other'), amount: totals.other }]),
-  ];
+    { label: t('parent.figures.other'), amount: totals.other },
+  ].filter(figure => figure.amount !== 0);
+  if (figures.length === 0) return null;
   return (
     <View style={[layout.wrap, !first && [layout.divided, styles.next]]}>
       {figures.map(({ label, amount }) => (

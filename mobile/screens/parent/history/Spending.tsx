@@ -74,6 +74,7 @@ export function Spending({
                       key={`${currency} ${period}`}
                       title={namesOf(members)}
                       spending={figures}
+                      period={period}
                       bucket={span.bucket}
                       onOpen={range =>
                         navigation.navigate('Activity', { ...range, studentId })

@@ -7,12 +7,14 @@ import { BarChart } from '../../../components/charts/BarChart';
 import { FigureCards } from '../../../components/FigureCards';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import type { SpendingPeriod } from '../../../data/periods';
 import { layout } from '../../../styles/layout';
 import { useFormat } from '../../../utils/useFormat';
 
 interface Props {
   title: string;
   spending: Spending;
+  period: SpendingPeriod;
   bucket: Bucket;
   onOpen: (range: DateRange) => void;
 }
@@ -21,6 +23,7 @@ interface Props {
 export function SpendingSection({
   title,
   spending,
+  period,
   bucket,
   onOpen,
 }: Props): ReactNode {
@@ -58,9 +61,8 @@ export function SpendingSection({
           {
             label: t('parent.spending.change'),
             value: format.signedMoney(total.spent - previous.spent, currency),
-            note: t('parent.spending.before', {
+            note: t(`parent.spending.before.${period}`, {
               amount: money(previous.spent),
-              range: format.range(previous),
             }),
           },
         ]}
