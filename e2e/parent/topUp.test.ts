@@ -148,8 +148,9 @@ test('a lost reply, then a restart, makes one top-up', async () => {
 
   await page.unroute('**/topups');
   await page.reload();
+  await see(page, 'Waiting for your payment');
   await button(page, 'Make another payment').click();
-  await payOnPage(await pressing(page, 'Pay €20.00'));
+  await payOnPage(await startTwenty(page));
   await see(page, 'Success');
   expect(await statuses()).toEqual(['succeeded']);
 });

@@ -1,9 +1,9 @@
 import { errorText, formatMoney } from '@cafeteria/contract';
 import { describe, expect, test } from 'vitest';
-import { common } from "@cafeteria/mobile/locales/common";
-import { entries } from "@cafeteria/mobile/locales/entries";
-import { parent as parentWords } from "@cafeteria/mobile/locales/parent";
-import { topup } from "@cafeteria/mobile/locales/topup";
+import { common } from '@cafeteria/mobile/locales/common';
+import { entries } from '@cafeteria/mobile/locales/entries';
+import { parent as parentWords } from '@cafeteria/mobile/locales/parent';
+import { topup } from '@cafeteria/mobile/locales/topup';
 import {
   button,
   capture,

@@ -33,19 +33,21 @@ export function useUnfinishedPayments(): UnfinishedPayments {
     routes.getTopup,
     last?.stage === 'opened' ? { params: { id: last.topupId } } : null,
   ).data;
-  const unanswered = last?.stage === 'unanswered' ? last.request : undefined;
-  const isUnanswered = (topup: Topup): boolean =>
-    topup.detail === 'starting' &&
-    unanswered !== undefined &&
-    sameRequest(requestOf(topup), unanswered);
-  const others = (query.data?.items ?? []).filter(
-    topup => topup.id !== opened?.id && !isUnanswered(topup),
+  const request = last?.stage === 'unanswered' ? last.request : undefined;
+  const pending = query.data?.items ?? [];
+  // The server may have that request after all. It is shown once, as whichever can go on.
+  const twin = pending.find(
+    topup => request !== undefined && sameRequest(requestOf(topup), request),
+  );
+  const stalled = twin?.detail === 'starting' ? twin : undefined;
+  const others = pending.filter(
+    topup => topup.id !== opened?.id && topup !== stalled,
   );
 
   return {
     ready: last !== undefined && asked,
     topups: opened ? [opened, ...others] : others,
-    unanswered,
+    unanswered: twin && !stalled ? undefined : request,
     query,
   };
 }

@@ -161,7 +161,7 @@ const fr: typeof en = {
     archived: 'A quitté l’école',
     archivedHint: 'Demandez à l’école de rembourser ce qui reste.',
     ateToday: 'A mangé aujourd’hui à {{time}}',
-    lastMeal: 'Pas de repas aujourd’hui. Dernier repas : {{day}}',
+    lastMeal: 'Pas de repas aujourd’hui. Dernier : {{day}}',
     noMealYet: 'Aucun repas pour l’instant',
     coversNone: 'Pas assez pour un repas',
     covers_one: 'Couvre {{count}} repas',
@@ -195,7 +195,7 @@ const fr: typeof en = {
   },
   calendar: {
     action: 'Calendrier',
-    title: 'Calendrier des repas',
+    title: 'Calendrier',
     ate: 'repas servi',
     count_one: '{{name}} a pris {{count}} repas, pour {{amount}}',
     count_other: '{{name}} a pris {{count}} repas, pour {{amount}}',

@@ -15,7 +15,9 @@ import { TopUpButton } from './TopUpButton';
 const styles = StyleSheet.create({
   body: { padding: GUTTER, paddingTop: 12, gap: 10 },
   money: { rowGap: 8 },
-  balance: { maxWidth: '100%' },
+  // The button stays small beside the balance, and fills a line of its own.
+  balance: { flexGrow: 1000, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
@@ -46,6 +48,7 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
           <TopUpButton
             child={child}
             variant={isLow(child) ? 'primary' : 'secondary'}
+            style={styles.button}
           />
         </View>
         <ChildFacts child={child} />

@@ -96,6 +96,7 @@ describe('the idempotency key', () => {
 describe('on a phone', () => {
   let topup;
   let closeSheet;
+  const current = () => topup;
   const press = async name =>
     fireEvent.press(await screen.findByRole('button', { name }));
   const appears = text => screen.findByText(text, {}, { timeout: 10_000 });
@@ -121,7 +122,7 @@ describe('on a phone', () => {
       routes.getTopup,
       routes.checkTopup,
     ])
-      server.on(route, () => topup);
+      server.on(route, current);
   });
   afterEach(() => closeSheet?.());
 

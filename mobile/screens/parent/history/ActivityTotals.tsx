@@ -10,6 +10,9 @@ import { useFormat } from '../../../utils/useFormat';
 const styles = StyleSheet.create({
   card: { gap: 8 },
   figure: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  // The label wraps to its column; only the amount may widen it.
+  label: { width: 0, minWidth: '100%' },
+  figures: { alignItems: 'flex-end' },
   next: { paddingTop: 8 },
 });
 
@@ -32,10 +35,16 @@ function CurrencyTotals({
   ].filter(figure => figure.amount !== 0);
   if (figures.length === 0) return null;
   return (
-    <View style={[layout.wrap, !first && [layout.divided, styles.next]]}>
+    <View
+      style={[
+        layout.wrap,
+        styles.figures,
+        !first && [layout.divided, styles.next],
+      ]}
+    >
       {figures.map(({ label, amount }) => (
         <View key={label} accessible style={styles.figure}>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.label}>
             {label}
           </Text>
           <Text variant="heading">{format.money(amount, totals.currency)}</Text>
