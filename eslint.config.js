@@ -111,7 +111,7 @@ export default [
     },
   }),
   {
-    files: ['**/*.{js,cjs}'],
+    files: ['**/*.{js,cjs}', 'scripts/**'],
     rules: { 'import-x/extensions': 'off' },
   },
   {

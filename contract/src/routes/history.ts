@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { meal, paymentMethod, transaction, transactionType } from '../entities';
+import {
+  category,
+  meal,
+  paymentMethod,
+  transaction,
+  transactionType,
+} from '../entities';
 import * as field from '../fields';
 import type { Route } from '../route';
 
@@ -13,6 +19,9 @@ const filter = z
   .object({
     ...field.period,
     type: typeList.optional(),
+    category: category.optional().meta({
+      description: 'Like `type`, with the entries that undo them',
+    }),
     paidByMe: field.flag.optional(),
     q: field
       .optionalLine(60)

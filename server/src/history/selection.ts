@@ -1,5 +1,6 @@
 import {
   parseAmount,
+  type Category,
   type HistoryFilter,
   type TransactionType,
 } from '@cafeteria/contract';
@@ -17,6 +18,7 @@ export interface Criteria {
   from?: string;
   to?: string;
   types?: TransactionType[];
+  category?: Category;
   /** Online top-ups that this user paid. */
   paidBy?: string;
   /** Set for anyone but staff, who see every payment in full. */
@@ -67,7 +69,7 @@ async function studentsWithCode(
 export async function select(
   services: Services,
   viewer: Actor,
-  { studentId, from, to, type, paidByMe, q }: HistoryFilter,
+  { studentId, from, to, type, category, paidByMe, q }: HistoryFilter,
 ): Promise<Selection> {
   const { accountCode, ...search }: Search = q ? readSearch(q) : {};
   const isStaff = viewer.role === 'staff';
@@ -75,6 +77,7 @@ export async function select(
     from,
     to,
     types: type && [...new Set(type)],
+    category,
     paidBy: paidByMe ? viewer.userId : undefined,
     limitedViewer: isStaff ? undefined : viewer.userId,
     ...search,
@@ -113,6 +116,7 @@ export function matching(criteria: Criteria): RawBuilder<boolean> {
     from && sql`"listedOn" >= ${from}`,
     to && sql`"listedOn" <= ${to}`,
     types && sql`type in (${sql.join(types)})`,
+    criteria.category && sql`category = ${criteria.category}`,
     paidBy && sql`type = 'topup_online' and "payerId" = ${paidBy}`,
     amounts && sql`amount in (${sql.join(amounts)})`,
     seq !== undefined && sql`seq = ${seq}`,

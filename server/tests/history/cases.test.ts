@@ -260,6 +260,7 @@ describe('filters', () => {
     const { school, parent, child, meal, topup } = await family();
     const cases = {
       'type=meal': [-350],
+      'category=topup': [2000, 1000],
       'type=topup_online,topup_counter': [2000, 1000],
       'from=2026-09-22&to=2026-09-22': [-350],
       'q=3,50': [-350],

@@ -29,7 +29,10 @@ export function layoutOf(row: string[]): Layout | undefined {
   const names = row
     .slice(0, COLUMNS_MAX)
     .map(cell =>
-      fold(cell.slice(0, 100).replace(/\(.*\)/, '')).replaceAll(' ', ''),
+      fold(cell.slice(0, 100).replace(/\(.*\)|\p{Sc}/gu, '')).replaceAll(
+        ' ',
+        '',
+      ),
     );
   const layout = Object.fromEntries(
     Object.entries(headings).map(([column, known]) => [

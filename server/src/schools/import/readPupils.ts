@@ -59,6 +59,7 @@ function readRow(
   if (data) return { ...data, line };
   const { path = [], message = '' } = error.issues[0] ?? {};
   const column = path[0] as keyof typeof say.column;
+  if (message === 'required') return say.noValue(say.column[column]);
   return say.badValue(
     say.column[column],
     (given[column] ?? '').slice(0, 60),

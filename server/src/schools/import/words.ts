@@ -8,7 +8,9 @@ const en = {
     openingBalance: 'Opening balance',
   },
   badValue: (column: string, value: string, cause: string): string =>
-    value ? `${column} "${value}": ${cause}` : `${column}: ${cause}`,
+    `${column} "${value}": ${cause}`,
+  noValue: (column: string): string =>
+    `${column} is empty. Fill it in, or remove the row if it is not a student`,
   quotes: 'A quotation mark is not closed, or stands inside a value',
   extraCells:
     'This row has more cells than the header. Put a value that holds the separator in quotes',
@@ -35,8 +37,9 @@ const fr: typeof en = {
     cardCode: 'Code de carte',
     openingBalance: 'Solde initial',
   },
-  badValue: (column, value, cause) =>
-    value ? `${column} « ${value} » : ${cause}` : `${column} : ${cause}`,
+  badValue: (column, value, cause) => `${column} « ${value} » : ${cause}`,
+  noValue: column =>
+    `La case ${column} est vide. Remplissez-la, ou retirez la ligne si ce n’est pas un élève`,
   quotes: 'Un guillemet n’est pas refermé, ou se trouve dans une valeur',
   extraCells:
     'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets toute valeur qui contient le séparateur',
