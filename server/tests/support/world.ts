@@ -31,14 +31,19 @@ export const newEmail = () =>
 const passwordHash = hashPassword(PASSWORD);
 
 /** The real server on the project's engine, with a clock that moves only when told. */
-export async function startWorld(appOptions = {}) {
+export async function startWorld({
+  secretKey = crypto.randomUUID(),
+  fill = undefined,
+  ...appOptions
+}: any = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'cafeteria-test-'));
   const storage: any = postgresUrl
     ? { engine: 'postgres', url: await createDatabase(postgresUrl) }
     : { engine: 'sqlite', file: path.join(folder, 'test.db') };
+  await fill?.(storage);
   let now = Date.parse('2026-09-07T10:00:00Z');
   const clock = { now: () => now };
-  const vault = createVault(crypto.randomUUID());
+  const vault = createVault(secretKey);
   const logs: string[] = [];
   const log = createLog('info', { write: line => logs.push(line) });
   const mailbox = new Mailbox();
