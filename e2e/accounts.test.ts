@@ -255,3 +255,31 @@ test('a session that was ended elsewhere returns to Sign in', async () => {
   await see(page, 'Your session has ended');
   expect(await storedKeys(page)).toEqual([]);
 });
+
+test('the keyboard alone reaches a screen, and its focus follows', async () => {
+  const page = await openAs(server, 'staff@demo.test', {
+    path: '/app/account',
+  });
+  const focused = () =>
+    page.evaluate(
+      () =>
+        document.activeElement.getAttribute('aria-label') ??
+        (document.activeElement as HTMLElement).innerText,
+    );
+  const tabTo = name =>
+    expect
+      .poll(async () => {
+        await page.keyboard.press('Tab');
+        return focused();
+      })
+      .toMatch(name);
+
+  await tabTo(/^\W*Edit name\W*$/);
+  await page.keyboard.press('Enter');
+  await expect.poll(focused).toBe('Edit name');
+  await tabTo(/^Your name$/);
+  await page.keyboard.type('Kim Keys');
+  await tabTo(/^Save$/);
+  await page.keyboard.press('Space');
+  await page.getByRole('heading', { name: 'Kim Keys' }).waitFor();
+});

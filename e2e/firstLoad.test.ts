@@ -6,7 +6,7 @@ const BUDGET_BYTES = 900_000;
 const server = demoServer();
 
 test.each(['parent', 'student', 'admin'])(
-  'the first load for a %s, with fonts, is under 900 KB',
+  'the first load for the %s, with fonts, is under 900 KB',
   async role => {
     const page = await openAs(server, `${role}@demo.test`);
     await tab(page, 'Account').waitFor();

@@ -28,7 +28,7 @@ function permissionOf({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): AlertPermission {
-  if (status === 'granted') return 'granted';
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 

@@ -16,6 +16,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Query } from '../models/query';
 import { layout } from '../styles/layout';
 import { useAppNavigation } from '../utils/useAppNavigation';
+import { useTitleFocus } from '../utils/useTitleFocus';
 import { IconButton } from './Button';
 import { OfflineBar } from './OfflineBar';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ import { useScrollProps } from './useScrollProps';
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingVertical: 8, gap: 4 },
   back: { marginLeft: -10 },
-  title: { flex: 1 },
+  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   footer: { paddingVertical: 12 },
   // A browser's Tab key would otherwise reach the tabs that lie behind this one.
   behind: Platform.OS === 'web' ? { display: 'none' } : {},
@@ -58,6 +59,7 @@ export function Screen({
   const focused = useIsFocused();
   const isTab = useNavigationState(state => state.type === 'tab');
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
+  const titleRef = useTitleFocus(focused);
   const scrollProps = useScrollProps(queries);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -81,14 +83,11 @@ export function Screen({
               />
             </View>
           )}
-          <Text
-            variant="title"
-            level={1}
-            numberOfLines={3}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          <View ref={titleRef} tabIndex={-1} style={styles.title}>
+            <Text variant="title" level={1} numberOfLines={3}>
+              {title}
+            </Text>
+          </View>
           {action}
         </View>
         <OfflineBar queries={queries} />

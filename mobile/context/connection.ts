@@ -15,7 +15,8 @@ export function watchConnection(): () => void {
   NetInfo.configure({
     reachabilityUrl: serverAddress + routes.health.path,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
+    // The body tells our server from a Wi-Fi sign-in page.
+    reachabilityTest: async response => (await response.json()).ok === true,
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
     shouldFetchWiFiSSID: false,

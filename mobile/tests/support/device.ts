@@ -56,6 +56,7 @@ const permission = async () => ({
 });
 
 export const notifications = {
+  PermissionStatus: { GRANTED: 'granted' },
   AndroidImportance: { DEFAULT: 5 },
   getPermissionsAsync: jest.fn(permission),
   requestPermissionsAsync: jest.fn(permission),
