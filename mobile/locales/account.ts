@@ -89,7 +89,7 @@ const fr: typeof en = {
     title: 'Contacter l’assistance',
     intro:
       'Posez une question ou faites une suggestion. La réponse sera envoyée à {{email}}.',
-    child: 'De quel enfant s’agit-il ?',
+    child: 'De quel enfant s’agit-il ?',
     subject: 'Objet',
     body: 'Message',
     submit: 'Envoyer',
@@ -102,11 +102,11 @@ const fr: typeof en = {
       'Votre compte est fermé aussitôt et vos données personnelles sont effacées sous 30 jours. Les opérations restent dans la comptabilité de l’école, sans votre nom.',
     balances: 'Solde restant',
     balancesNote:
-      'La suppression ne le rembourse pas. Il reste sur le compte de l’élève : pour le récupérer, adressez-vous d’abord à l’école.',
+      'La suppression ne le rembourse pas. Il reste sur le compte de l’élève : pour le récupérer, adressez-vous d’abord à l’école.',
     refundSubject: 'Remboursement du solde restant',
     askRefund: 'Demander un remboursement',
     submit: 'Supprimer mon compte',
-    question: 'Supprimer votre compte ?',
+    question: 'Supprimer votre compte ?',
     warning: 'Cette action est définitive.',
     confirm: 'Supprimer',
   },

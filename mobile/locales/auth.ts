@@ -85,7 +85,7 @@ const fr: typeof en = {
       'Votre mot de passe est modifié. Connectez-vous avec le nouveau.',
   },
   code: {
-    title: 'Vérifiez vos e-mails',
+    title: 'Votre code',
     sentTo: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
     sent: 'Nous vous avons envoyé un code par e-mail. Il est valable 10 minutes.',
     label: 'Code à 6 chiffres',
@@ -96,16 +96,16 @@ const fr: typeof en = {
   },
   register: {
     title: 'Inscription',
-    link: 'Nouveau parent ? S’inscrire',
+    link: 'Nouveau parent ? S’inscrire',
     intro:
       'Vous créez un compte parent. Les élèves et le personnel sont invités par leur école.',
     submit: 'Créer le compte',
   },
   forgot: {
     title: 'Mot de passe oublié',
-    link: 'Mot de passe oublié ?',
+    link: 'Mot de passe oublié ?',
     intro:
-      'Saisissez votre adresse e-mail : vous recevrez un lien pour choisir un nouveau mot de passe.',
+      'Saisissez votre adresse e-mail : vous recevrez un lien pour choisir un nouveau mot de passe.',
     submit: 'Envoyer le lien',
     sent: 'Si {{email}} a un compte, un lien est en route. Regardez aussi dans vos courriers indésirables.',
   },
@@ -129,7 +129,7 @@ const fr: typeof en = {
     staff: 'Personnel du comptoir',
     admin: 'Administration',
     admin2: 'Administration d’une autre école',
-    mail: 'Ceci est une démo : aucun e-mail n’en sort. Lisez le vôtre dans sa boîte de réception.',
+    mail: 'Ceci est une démo : aucun e-mail n’en sort. Lisez le vôtre dans sa boîte de réception.',
     openMail: 'Ouvrir la boîte de la démo',
   },
 };

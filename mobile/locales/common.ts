@@ -80,7 +80,7 @@ const fr: typeof en = {
     restart: 'Relancer',
   },
   discard: {
-    title: 'Abandonner votre saisie ?',
+    title: 'Abandonner votre saisie ?',
     message: 'Elle n’a pas été enregistrée.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',

@@ -44,11 +44,11 @@ const fr: typeof en = {
   sections: {
     who: {
       title: 'Qui détient vos données',
-      text: 'Votre école, ou l’organisme qui gère sa cantine, en est responsable. Vous pouvez les joindre par « Contacter l’assistance » dans votre compte, ou au secrétariat.',
+      text: 'Votre école, ou l’organisme qui gère sa cantine, en est responsable. Vous pouvez les joindre par « Contacter l’assistance » dans votre compte, ou au secrétariat.',
     },
     what: {
       title: 'Ce qui est conservé',
-      text: 'Vous concernant : nom, adresse e-mail, langue, empreinte du mot de passe, appareils connectés, messages à l’assistance et date d’acceptation de cette notice. Concernant un élève : nom, classe, identifiant scolaire, numéro de carte, solde, repas et paiements.',
+      text: 'Vous concernant : nom, adresse e-mail, langue, empreinte du mot de passe, appareils connectés, messages à l’assistance et date d’acceptation de cette notice. Concernant un élève : nom, classe, identifiant scolaire, numéro de carte, solde, repas et paiements.',
     },
     why: {
       title: 'À quoi elles servent',

@@ -32,7 +32,7 @@ const fr: typeof en = {
   mealsLeft_one: 'De quoi payer {{count}} repas',
   mealsLeft_other: 'De quoi payer {{count}} repas',
   archived:
-    'Votre compte de cantine est fermé : vous n’avez plus de code. En cas d’erreur, adressez-vous au secrétariat.',
+    'Votre compte de cantine est fermé : vous n’avez plus de code. En cas d’erreur, adressez-vous au secrétariat.',
   code: {
     label: 'Votre code QR',
     hint: 'À montrer au comptoir',
@@ -48,7 +48,7 @@ const fr: typeof en = {
   meals: 'Repas',
   spent: 'Dépensé',
   noMeals: 'Aucun repas pour l’instant',
-  noMealsHint: 'Montrez votre code au comptoir : vos repas apparaîtront ici.',
+  noMealsHint: 'Montrez votre code au comptoir : vos repas apparaîtront ici.',
 };
 
 export const student = { en, fr };

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCallback, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabIcon } from '../components/icons/TabIcon';
 import { useAlerts } from '../context/useAlerts';
 import { useUser } from '../context/useUser';
 import { colors, textColors } from '../styles/colors';
+import { COLUMN_WIDTH } from '../styles/layout';
 import { fonts } from '../styles/type';
 import { useAppNavigation } from '../utils/useAppNavigation';
 import { flowFor } from './flows';
@@ -22,6 +24,7 @@ const iconNamed = (name: string) =>
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const navigation = useAppNavigation();
   const user = useUser();
   const { tabs } = flowFor(user);
@@ -50,6 +53,7 @@ export function Tabs(): ReactNode {
         },
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,
+          paddingHorizontal: Math.max(width - COLUMN_WIDTH, 0) / 2,
           borderTopColor: colors.divider,
         },
       }}
