@@ -1,24 +1,11 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
+import { findChromium } from '../../bench/rig/chromium';
 import type { Server } from './server';
 
 export const PHONE = { width: 390, height: 844 };
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const LOCAL_HOSTS = ['localhost', '127.0.0.1'];
-
-/** Undefined leaves it to Playwright's own download. */
-function findChromium() {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  return (
-    process.env.CHROMIUM_PATH ??
-    folders
-      .flatMap(folder => NAMES.map(name => path.join(folder, name)))
-      .find(existsSync)
-  );
-}
 
 export interface PageOptions {
   path?: string;

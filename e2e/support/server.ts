@@ -1,21 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../../bench/rig/ports';
+import { COMMAND, isHealthy } from '../../bench/rig/service';
 
-const COMMAND = path.resolve(import.meta.dirname, '../../dist/cafeteria.js');
+export { freePort };
+
 const START_TIMEOUT_MS = 100_000;
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as { port: number };
-  await new Promise(resolve => {
-    probe.close(resolve);
-  });
-  return port;
-}
 
 function launch(args: string[], env: Record<string, string>) {
   const child = spawn(process.execPath, [COMMAND, ...args], {
@@ -61,8 +52,7 @@ export async function startServer({
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (child.exitCode === null && Date.now() < deadline) {
-    const health = await fetch(`${url}/health`).catch(() => null);
-    if (health?.ok) return { url, output, stop };
+    if (await isHealthy(url)) return { url, output, stop };
     await sleep(100);
   }
   await stop();

@@ -33,8 +33,14 @@ export const useCache = create<Cache>(() => ({
 
 const stored = storedValue<Pick<Cache, 'ownerId' | 'entries'>>('cache');
 
-function setEntries(entries: CacheEntries): void {
+/** A poll that changed nothing but the time is written no more often than this. */
+const RESTAMP_MS = 10_000;
+let writtenAt = 0;
+
+function setEntries(entries: CacheEntries, changed = true): void {
   useCache.setState({ entries });
+  if (!changed && Date.now() - writtenAt < RESTAMP_MS) return;
+  writtenAt = Date.now();
   const { ownerId } = useCache.getState();
   // A full disk costs only the offline copy.
   if (ownerId)
@@ -90,11 +96,12 @@ export function storeReply(address: string, reply: unknown): void {
   if (address === routes.listChildren.path)
     forgetMissingChildren(reply as Page<Child>);
   const before = readReply(address);
-  const entry = {
-    data: sameJson(before, reply) ? before : reply,
-    updatedAt: Date.now(),
-  };
-  setEntries(withinBound({ ...useCache.getState().entries, [address]: entry }));
+  const changed = !sameJson(before, reply);
+  const entry = { data: changed ? reply : before, updatedAt: Date.now() };
+  setEntries(
+    withinBound({ ...useCache.getState().entries, [address]: entry }),
+    changed,
+  );
 }
 
 /** Shows what a save answered at once, without waiting for the next load. */

@@ -46,6 +46,15 @@ describe('what is kept', () => {
     expect(addresses()).toEqual([]);
   });
 
+  test('a fast poll is written only when its reply changes', async () => {
+    const write = jest.spyOn(deviceStorage, 'setItem');
+    ['pending', 'pending', 'pending', 'succeeded'].forEach(status =>
+      storeReply('/a', { status }),
+    );
+    expect(write).toHaveBeenCalledTimes(2);
+    write.mockRestore();
+  });
+
   test('it is bounded in memory and in storage, and the newest stays', async () => {
     const rows = Array.from({ length: 400 }, (_, index) =>
       aTransaction({ id: `entry-${index}` }),

@@ -1,4 +1,4 @@
-// Hermes has less of Intl than Node. These tests take away what it lacks.
+// Hermes has no PluralRules, and its zone names have been unreliable.
 const { DateTimeFormat, PluralRules } = Intl;
 
 beforeEach(() => {
