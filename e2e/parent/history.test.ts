@@ -154,7 +154,8 @@ test('guardian B sees the amount, but not A’s name, reference or receipt', asy
 });
 
 test('filters narrow the rows, the totals and the CSV alike, and survive a reload', async () => {
-  const page = await openAs(server, (await smallHistory()).email, {
+  const { email, meal } = await smallHistory();
+  const page = await openAs(server, email, {
     path: '/app/activity',
   });
   const totals = () => page.getByTestId('activity-totals').textContent();
@@ -179,6 +180,19 @@ test('filters narrow the rows, the totals and the CSV alike, and survive a reloa
   await see(page, 'Nothing matches');
   await button(page, 'Clear filters').click();
   await expect.poll(totals).toMatch(/4 transactions/);
+
+  await button(page, 'Period').click();
+  await button(page, 'Choose dates').click();
+  await button(
+    page,
+    formatDate(meal.localDate, 'en', 'EEEE d MMMM yyyy'),
+  ).click();
+  await button(page, 'Apply').click();
+  await expect
+    .poll(totals)
+    .toContain(
+      `4 transactions · ${formatDate(meal.localDate, 'en', 'd MMM yyyy')}`,
+    );
 });
 
 test('search finds an amount, a receipt number and a payment reference', async () => {

@@ -89,6 +89,8 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     await button(page, words.statement.title).click();
     await button(page, words.periods.lastMonth).click();
     await shoot('statement', words.statement.closing);
+    await button(page, common[language].calendar.chooseDates).click();
+    await shoot('statement-dates', common[language].calendar.apply);
 
     await page.goto('/app/activity');
     await shoot('activity', words.figures.toppedUp);
@@ -160,6 +162,12 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     );
     await button(page, money(2000)).click();
     await shoot('top-up', paying.newBalance);
+    await page.route('**/topups', route => route.abort());
+    await page.getByRole('textbox').press('Enter');
+    await shoot('top-up-failed', common[language].failure.network);
+    await page.unroute('**/topups');
+    await page.reload();
+    await shoot('top-up-resumed', paying.unfinished.unansweredHint);
     await button(
       page,
       paying.addSibling.replace('{{name}}', LONG_NAME.firstName),

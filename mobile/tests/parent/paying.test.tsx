@@ -206,5 +206,9 @@ describe('on a phone', () => {
     await appears(/You have not been charged/);
     expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
     expect(openAuthSessionAsync).not.toHaveBeenCalled();
+    await press('€50.00');
+    expect(
+      await screen.findByRole('button', { name: 'Pay €50.00' }),
+    ).toBeVisible();
   });
 });

@@ -14,7 +14,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../context/connection';
 import { schoolmatesOf, shortName, takesTopups } from '../../../data/family';
-import { totalOf } from '../../../data/payments';
+import { sameRequest, totalOf } from '../../../data/payments';
 import { fieldsOf, topupForm } from '../../../data/topupForm';
 import type { TopupRequest } from '../../../models/payment';
 import { layout } from '../../../styles/layout';
@@ -82,11 +82,13 @@ export function TopUpForm({
     onSubmit: submit,
   });
 
+  // The button must not read Retry over an amount that has changed.
+  const isRepeat = request && pay.sent && sameRequest(request, pay.sent);
   const footer = (
     <>
       {!online && <Fact icon="wifi-off" text={t('topup.needsConnection')} />}
       <SaveButton
-        save={pay}
+        save={{ busy: pay.busy, error: isRepeat ? pay.error : null }}
         icon="lock"
         label={
           request

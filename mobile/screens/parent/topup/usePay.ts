@@ -1,4 +1,5 @@
 import { routes, type Topup } from '@cafeteria/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rememberOpened, startPayment } from '../../../clients/payments';
 import { paymentSheet } from '../../../clients/paymentSheet';
@@ -9,6 +10,8 @@ import { toast } from '../../../utils/toast';
 import { useAppNavigation } from '../../../utils/useAppNavigation';
 
 interface Pay extends SaveState {
+  /** The request that `error` is about. */
+  sent: TopupRequest | undefined;
   /** Starts a payment, opens its page, and moves on to its screen. */
   start: (request: TopupRequest) => void;
   reopen: (topup: Topup) => void;
@@ -18,6 +21,7 @@ interface Pay extends SaveState {
 export function usePay(): Pay {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [sent, setSent] = useState<TopupRequest>();
 
   function reopen({ id, payable, paymentUrl }: Topup): void {
     if (!payable || !paymentUrl) paymentSheet.close();
@@ -41,8 +45,9 @@ export function usePay(): Pay {
 
   function start(request: TopupRequest): void {
     paymentSheet.reserve();
+    setSent(request);
     void save.run(request);
   }
 
-  return { busy: save.busy, error: save.error, start, reopen };
+  return { busy: save.busy, error: save.error, sent, start, reopen };
 }
