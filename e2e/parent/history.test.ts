@@ -101,11 +101,15 @@ test('a poll adds rows without moving the list, near its top or far down', async
   const scrollTo = row =>
     expect
       .poll(async () => {
-        if ((await row.count()) === 0) await page.mouse.wheel(0, 1500);
+        // Never past the last mounted row, so that the wanted one cannot be skipped.
+        if ((await row.count()) === 0)
+          await rows(page)
+            .last()
+            .evaluate(last => last.scrollIntoView({ block: 'end' }));
         return row.count();
       })
       .toBe(1);
-  await rows(page).first().hover();
+  await rows(page).first().waitFor();
 
   for (const [reading, arriving] of [
     [210, 250],
