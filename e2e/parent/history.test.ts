@@ -199,6 +199,20 @@ test('filters narrow the rows, the totals and the CSV alike, and survive a reloa
     );
 });
 
+test('the Meals filter does not total an undone meal as spent', async () => {
+  const { admin, email, meal, children } = await smallHistory();
+  await admin.post(`/transactions/${meal.id}/reverse`, {
+    reason: 'Wrong child',
+  });
+  await serveMeal(admin, children[1]);
+  const page = await openAs(server, email, {
+    path: '/app/activity?kind=meals',
+  });
+  await expect
+    .poll(() => page.getByTestId('activity-totals').textContent())
+    .toMatch(/3 transactions.*Spent on 1 meal€3\.50$/);
+});
+
 test('search finds an amount, a receipt number and a payment reference', async () => {
   const { email, meal, topup } = await smallHistory();
   const page = await openAs(server, email, { path: '/app/activity' });

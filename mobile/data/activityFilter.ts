@@ -4,7 +4,6 @@ import {
   type LocalDate,
   type RouteInput,
   type routes,
-  type TransactionType,
   type Child,
 } from '@cafeteria/contract';
 import type { ActivityParams } from '../models/parentParams';
@@ -19,16 +18,19 @@ import {
 
 export const SEARCH_MAX = 60;
 
-const TYPES_OF_KIND = {
-  meals: ['meal'],
-  topups: ['topup_online', 'topup_counter'],
-  refunds: ['refund', 'chargeback'],
-  corrections: ['reversal'],
-  transfers: ['transfer', 'opening_balance'],
-} satisfies Record<string, TransactionType[]>;
+type ActivityQuery = RouteInput<typeof routes.getActivityTotals>['query'];
 
-export type EntryKind = keyof typeof TYPES_OF_KIND;
-export const ENTRY_KINDS = Object.keys(TYPES_OF_KIND) as EntryKind[];
+// A category takes in its corrections, so an undone meal is not totalled as spent.
+const QUERY_OF_KIND = {
+  meals: { category: 'meal' },
+  topups: { category: 'topup' },
+  refunds: { type: 'refund,chargeback' },
+  corrections: { type: 'reversal' },
+  transfers: { type: 'transfer,opening_balance' },
+} satisfies Record<string, ActivityQuery>;
+
+export type EntryKind = keyof typeof QUERY_OF_KIND;
+export const ENTRY_KINDS = Object.keys(QUERY_OF_KIND) as EntryKind[];
 
 export interface ActivityFilter {
   child?: Child;
@@ -38,7 +40,7 @@ export interface ActivityFilter {
   calendar?: SchoolCalendar;
   /** Unset while the schools are on different days, when "Today" would mislead. */
   dayForHeadings?: LocalDate;
-  query: RouteInput<typeof routes.getActivityTotals>['query'];
+  query: ActivityQuery;
   /** Whether anything is being left out. */
   narrowed: boolean;
 }
@@ -62,7 +64,7 @@ export function readFilter(
   const query = {
     ...range,
     studentId: child?.id,
-    type: kind && TYPES_OF_KIND[kind].join(),
+    ...(kind && QUERY_OF_KIND[kind]),
     paidByMe: params.paidBy === 'me' ? true : undefined,
     q: search === '' ? undefined : search,
   };

@@ -122,7 +122,7 @@ describe('the activity filter', () => {
     };
     expect(readFilter(params, [noa, mia]).query).toEqual({
       studentId: 'mia',
-      type: 'topup_online,topup_counter',
+      category: 'topup',
       from: '2026-10-01',
       to: '2026-10-06',
       paidByMe: true,
