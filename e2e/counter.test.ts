@@ -256,6 +256,18 @@ test('history filters, totals and exports a top-up that was undone and redone', 
   await see(page, 'No entries match');
 });
 
+test('undoing a top-up that was partly spent tells of the shortfall', async () => {
+  const student = await named('Jude', 5000);
+  const [cash] = await entriesOf(student);
+  await admin.post('/checkins', { code: student.cardCode });
+  const page = await till(`receipts/${cash.id}`);
+  await button(page, 'Undo').click();
+  await inDialog(page, 'Wrong amount').click();
+  await inDialog(page, 'Undo the top-up').click();
+  await see(page, '€3.50 was already spent');
+  expect(await balanceOf(student)).toBe(0);
+});
+
 // These move the clock, so they come last.
 test('acceptance check 8: a QR code over two minutes old has expired', async () => {
   const student = await studentWithQr(server, admin, { balance: 1000 });
