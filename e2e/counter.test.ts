@@ -244,6 +244,8 @@ test('history filters, totals and exports a top-up that was undone and redone', 
     method: 'cash',
   });
   await page.goBack();
+  await button(page, 'Type').click();
+  await inDialog(page, 'Counter top-up').click();
   await page.reload();
   await expect.poll(() => valueOf(page, 'Cash')).toBe('+€5.00');
 
@@ -251,7 +253,7 @@ test('history filters, totals and exports a top-up that was undone and redone', 
   expect(csv.trim().split('\n').slice(1)).toEqual(
     Array(3).fill(expect.stringContaining('Hana')),
   );
-  await button(page, 'Type').click();
+  await button(page, 'Counter top-up').click();
   await inDialog(page, 'Meal').click();
   await see(page, 'No entries match');
 });

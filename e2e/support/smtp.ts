@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
+import { startMailServer } from '../../bench/rig/mailServer';
+import { freePort } from './server';
 
 /** Undoes quoted-printable, as far as links and codes need. */
 const bodyOf = (message: string) =>
@@ -12,22 +11,13 @@ const bodyOf = (message: string) =>
 
 /** A real mail server on loopback, for the running test. */
 export async function startSmtp() {
-  const received: { to: string; body: string }[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const body = bodyOf(await text(stream));
-      received.push({ to: envelope.rcptTo[0].address, body });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
+  const received: string[] = [];
+  const port = await freePort();
+  const smtp = await startMailServer(port, message => received.push(message));
+  onTestFinished(() => smtp.stop());
 
   return {
-    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    url: `smtp://127.0.0.1:${port}`,
     /** Does something that sends an email, and gives what `pattern` finds in it. */
     async readAfter(
       to: string,
@@ -38,7 +28,8 @@ export async function startSmtp() {
       const found = () =>
         received
           .slice(before)
-          .map(mail => (mail.to === to ? pattern.exec(mail.body)?.[0] : null))
+          .filter(mail => mail.includes(`To: ${to}`))
+          .map(mail => pattern.exec(bodyOf(mail))?.[0])
           .find(Boolean);
       await action();
       await expect.poll(found).toBeDefined();

@@ -1,6 +1,7 @@
 import {
   labels,
   monthRange,
+  type Category,
   type DateRange,
   type LocalDate,
   type TransactionType,
@@ -14,9 +15,16 @@ export const TRANSACTION_TYPES = Object.keys(
 export type StaffPeriod = 'today' | 'month' | 'all' | 'dates';
 
 export interface StaffHistoryFilter extends Partial<DateRange> {
-  type?: TransactionType;
+  type?: string;
+  category?: Category;
   studentId?: string;
 }
+
+/** What can be undone comes with its corrections, so that the totals match the till. */
+const WITH_CORRECTIONS: Partial<Record<TransactionType, StaffHistoryFilter>> = {
+  meal: { type: 'meal,reversal', category: 'meal' },
+  topup_counter: { type: 'topup_counter,reversal', category: 'topup' },
+};
 
 export function periodOf({
   period,
@@ -40,6 +48,7 @@ export function filterOf(
   return {
     ...ranges[periodOf(params)],
     type: params.type,
+    ...(params.type && WITH_CORRECTIONS[params.type]),
     studentId: params.studentId,
   };
 }

@@ -238,7 +238,8 @@ test('the CSV of the school’s today goes to the share sheet from app storage',
   expect(server.requestsTo(routes.getSchoolCsv)[0].query).toEqual({
     from: '2026-10-05',
     to: '2026-10-05',
-    type: 'meal',
+    type: 'meal,reversal',
+    category: 'meal',
     language: 'en',
   });
   const uri = 'file:///app/cache/saved/transactions_2026-10-05.csv';
