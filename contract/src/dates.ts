@@ -22,25 +22,40 @@ const toUtc = (date: LocalDate): Date => new Date(`${date}T00:00:00Z`);
 const fromUtc = (instant: number): LocalDate =>
   new Date(instant).toISOString().slice(0, 10);
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
+type WallClock = (minute: number) => string;
 
-/** `YYYY-MM-DD HH:MM`, from the part of Intl that phones have too. */
-function wallClock(instant: number | string, timeZone: string): string {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  clocks.set(timeZone, clock);
-  const [day, month, year, hour, minute] =
-    clock.format(new Date(instant)).match(/\d+/g) ?? [];
-  return `${year}-${month}-${day} ${hour === '24' ? '00' : hour}:${minute}`;
+/** Uses only the part of Intl that phones have too. Intl is slow, so the last minute is kept. */
+function wallClockIn(timeZone: string): WallClock {
+  const intl = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+  let last = { minute: NaN, text: '' };
+  return minute => {
+    if (minute !== last.minute) {
+      const [day, month, year, hours, minutes] =
+        intl.format(minute * MINUTE_MS).match(/\d+/g) ?? [];
+      last = {
+        minute,
+        text: `${year}-${month}-${day} ${hours === '24' ? '00' : hours}:${minutes}`,
+      };
+    }
+    return last.text;
+  };
+}
+
+const wallClocks = new Map<string, WallClock>();
+
+/** `YYYY-MM-DD HH:MM`. */
+function wallClock(instant: number | string, timezone: string): string {
+  const clock = wallClocks.get(timezone) ?? wallClockIn(timezone);
+  wallClocks.set(timezone, clock);
+  return clock(Math.floor(new Date(instant).getTime() / MINUTE_MS));
 }
 
 export function localDateAt(

@@ -1,5 +1,4 @@
 import { routes } from '@cafeteria/contract';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, {
   LogController,
@@ -22,6 +21,7 @@ import { supportEndpoints } from '../support/endpoints';
 import { topupEndpoints } from '../topups/endpoints';
 import { answerFailure } from './failures';
 import { mountEndpoints } from './mount';
+import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
 const BODY_MAX_BYTES = 64 * 1024;
@@ -68,7 +68,9 @@ function speakJson(app: FastifyInstance): void {
     return error ? { error } : { value: data };
   });
   // Replies are typed by the contract, and the tests check them against it.
-  app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+  app.setSerializerCompiler(
+    () => reply => Buffer.from(JSON.stringify(reply)) as unknown as string,
+  );
 }
 
 export async function buildApp(
@@ -105,25 +107,7 @@ export async function buildApp(
     done();
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // React Native for the web writes its styles inline.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    // The app opens the provider's page in a window, and closes it when paid.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  addSecurityHeaders(app);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

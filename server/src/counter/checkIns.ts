@@ -16,6 +16,8 @@ import { present, Refusal } from '../platform/errors';
 import type { Services } from '../services';
 import { alreadyServed, selectMealsOn, type MealDay } from './scan';
 
+const LINGER_MS = 4;
+
 export interface MealOrder {
   actor: Actor;
   requestKey: RequestKey;
@@ -62,9 +64,14 @@ async function refusalsAmong(
   drafts: MealDraft[],
 ): Promise<Map<string, Refusal>> {
   const refusals = new Map<string, Refusal>();
-  if (drafts.length === 0) return refusals;
   const nameOf = (day: MealDay): string => day.studentId + day.mealDate;
-  const meals = await selectMealsOn(tx.db, drafts.map(dayOf));
+  // Most students have no entry yet on the day, and so no meal to look for.
+  const doubtful = drafts.filter(
+    ({ account, mealDate }) =>
+      localDateAt(account.lastPostedAt, account.timezone) >= mealDate,
+  );
+  const meals =
+    doubtful.length > 0 ? await selectMealsOn(tx.db, doubtful.map(dayOf)) : [];
   const servedAt = new Map(meals.map(meal => [nameOf(meal), meal.listedAt]));
   const left = new Map<Account, number>();
   for (const draft of drafts) {
@@ -137,7 +144,8 @@ async function serveMeals(
 export function mealServer(
   services: Services,
 ): (order: MealOrder) => Promise<Transaction> {
-  return coalesce((orders: MealOrder[]) =>
-    transact(services, tx => serveMeals(tx, orders)),
+  return coalesce(
+    (orders: MealOrder[]) => transact(services, tx => serveMeals(tx, orders)),
+    LINGER_MS,
   );
 }

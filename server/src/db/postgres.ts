@@ -1,6 +1,7 @@
 import { PostgresDialect, type Dialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { rowMakerFor, type RowMaker } from './rowMaker';
 
 const POOL_SIZE = 10;
 const PREPARED_MAX = 1000;
@@ -11,15 +12,37 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-const statementNames = new Map<string, string>();
+interface Statement {
+  name?: string;
+  makeRow?: RowMaker;
+}
+
+const statements = new Map<string, Statement>();
 
 /** A named statement is parsed and planned once a connection, not once a call. */
-function nameFor(text: string): string | undefined {
+function statementFor(text: string, values: unknown[]): Statement {
   const hasRoom =
-    statementNames.size < PREPARED_MAX && text.length < PREPARED_TEXT_MAX;
-  if (hasRoom && !statementNames.has(text))
-    statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+    statements.size < PREPARED_MAX && text.length < PREPARED_TEXT_MAX;
+  if (hasRoom && values.length > 0 && !statements.has(text))
+    statements.set(text, { name: `s${statements.size}` });
+  return statements.get(text) ?? {};
+}
+
+async function run(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<object> {
+  const statement = statementFor(text, values);
+  const { command, rowCount, fields, rows } = await client.query({
+    text,
+    values,
+    name: statement.name,
+    rowMode: 'array',
+  });
+  if (rows.length === 0) return { command, rowCount, rows };
+  statement.makeRow ??= rowMakerFor(fields);
+  return { command, rowCount, rows: rows.map(statement.makeRow) };
 }
 
 export function postgresDialect(url: string, log: Logger): Dialect {
@@ -44,12 +67,7 @@ export function postgresDialect(url: string, log: Logger): Dialect {
       const client = await pool.connect();
       return {
         release: () => client.release(),
-        query: (text: string, values: unknown[]) =>
-          client.query({
-            text,
-            values,
-            name: values.length > 0 ? nameFor(text) : undefined,
-          }),
+        query: (text: string, values: unknown[]) => run(client, text, values),
       };
     },
   };

@@ -6,9 +6,11 @@ import {
   SqliteQueryCompiler,
   type Dialect,
   type SelectModifierNode,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { codeOf } from '../platform/errors';
+import { rowMakerFor } from './rowMaker';
 
 /** `file` may be `:memory:`. The key is 32 bytes in hex. */
 export function openSqliteFile(
@@ -37,6 +39,18 @@ class OneWriterCompiler extends SqliteQueryCompiler {
   }
 }
 
+function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
+  const statement = connection.prepare<[readonly unknown[]], unknown[]>(text);
+  if (!statement.reader) return statement;
+  const makeRow = rowMakerFor(statement.raw().columns());
+  return {
+    reader: true,
+    run: values => statement.run(values),
+    all: values => statement.all(values).map(makeRow),
+    iterate: values => statement.all(values).map(makeRow).values(),
+  };
+}
+
 export function sqliteDialect(file: string, key: string): Dialect {
   const connection = openSqliteFile(file, key);
   connection.pragma('journal_mode = WAL');
@@ -46,9 +60,9 @@ export function sqliteDialect(file: string, key: string): Dialect {
   connection.pragma('secure_delete = ON');
   connection.pragma('cache_size = -32000');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: text => connection.prepare(text),
+    memoMethod: text => prepare(connection, text),
   });
   const config = {
     database: {
@@ -66,11 +80,11 @@ export function sqliteDialect(file: string, key: string): Dialect {
       Object.assign(new SqliteDriver(config), {
         // A deferred BEGIN fails at once if another process writes first.
         async beginTransaction() {
-          statements.memo('begin immediate').run();
+          statements.memo('begin immediate').run([]);
         },
         // SQLite has already rolled back after some errors, such as a full disk.
         async rollbackTransaction() {
-          if (connection.inTransaction) statements.memo('rollback').run();
+          if (connection.inTransaction) statements.memo('rollback').run([]);
         },
       }),
   });

@@ -5,7 +5,7 @@ import {
   type Summary,
   type Totals,
 } from '@cafeteria/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { precompiled } from '../db/precompiled';
 import type { TransactionRow } from '../db/schema';
 import { present } from '../platform/errors';
@@ -28,20 +28,32 @@ interface TallyRequest {
   schoolId?: string;
   criteria: Criteria;
   byDay: boolean;
+  /** Nothing narrows it: every posted entry of these students counts. */
+  isWhole: boolean;
 }
 
 const selectTallies = precompiled(
-  (db, { studentIds, schoolId, criteria, byDay }: TallyRequest) => {
-    const owned = studentIds
-      ? sql`"studentId" in (${sql.join(studentIds)})`
-      : sql`"schoolId" = ${schoolId}`;
+  (db, { studentIds, schoolId, criteria, byDay, isWhole }: TallyRequest) => {
+    const owned = (idColumn: string): RawBuilder<boolean> =>
+      studentIds
+        ? sql`${sql.id(idColumn)} in (${sql.join(studentIds)})`
+        : sql`"schoolId" = ${schoolId}`;
+    const read = sql`
+    select "schoolId", type, category, method, ${byDay ? sql`"listedOn"` : sql`cast('' as text)`} as day,
+      sum(amount) as amount, count(*) as count
+    from transactions
+    where ${owned('studentId')} and seq is not null and ${isWhole ? sql`type <> 'meal'` : matching(criteria)}
+    group by 1, 2, 3, 4, 5`;
+    // Nearly all entries are meals. They are what the accounts hold less the other entries, so none is read.
+    const impliedMeals = sql`union all
+    select "schoolId", 'meal', 'meal', 'balance', '', sum(amount), sum(count) from (
+      select "schoolId", balance as amount, "lastSeq" as count from students where ${owned('id')}
+      union all select "schoolId", -amount, -count from tallied
+    ) parts group by 1 having sum(count) > 0`;
     const tallies = sql<Tally>`
-    select tallies.*, currency from (
-      select "schoolId", type, category, method, ${byDay ? sql`"listedOn"` : sql`cast('' as text)`} as day,
-        sum(amount) as amount, count(*) as count
-      from transactions where ${owned} and seq is not null and ${matching(criteria)}
-      group by 1, 2, 3, 4, 5
-    ) tallies join schools on schools.id = "schoolId"`;
+    with tallied as (${read})
+    select tallies.*, currency from (select * from tallied ${isWhole ? impliedMeals : sql``}) tallies
+    join schools on schools.id = "schoolId"`;
     return { compile: () => tallies.compile(db) };
   },
 );
@@ -53,7 +65,9 @@ export async function tally(
 ): Promise<Tally[]> {
   if (students?.length === 0) return [];
   const studentIds = students?.map(student => student.id);
-  return selectTallies(db, { studentIds, schoolId, criteria, byDay });
+  const narrowing = Object.values({ ...criteria, limitedViewer: undefined });
+  const isWhole = !byDay && narrowing.every(value => value === undefined);
+  return selectTallies(db, { studentIds, schoolId, criteria, byDay, isWhole });
 }
 
 type Countable = Pick<Tally, 'type' | 'category' | 'amount'> & {

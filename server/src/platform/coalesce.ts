@@ -12,12 +12,18 @@ interface Waiting<In, Out> {
  * Lets concurrent calls share one run of `work`, and so its round trips and
  * its commit. A lone call waits for nothing. `work` answers in the order asked,
  * with an Error for a call that it refuses, and must be safe to repeat.
+ *
+ * Where a run is dear, `lingerMs` lets a rush wait that long for as many calls
+ * as were under way a moment ago.
  */
 export function coalesce<In, Out>(
   work: (inputs: In[]) => Promise<(Out | Error)[]>,
+  lingerMs = 0,
 ): (input: In) => Promise<Exclude<Out, Error>> {
   const queue: Waiting<In, Out>[] = [];
   let isRunning = false;
+  let expected = 1;
+  let endLinger: (() => void) | undefined;
 
   async function runBatch(batch: Waiting<In, Out>[]): Promise<void> {
     try {
@@ -33,12 +39,25 @@ export function coalesce<In, Out>(
     }
   }
 
+  async function linger(): Promise<void> {
+    if (lingerMs === 0 || queue.length >= expected) return;
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>(resolve => {
+      endLinger = resolve;
+      timer = setTimeout(resolve, lingerMs);
+    });
+    clearTimeout(timer);
+  }
+
   async function drain(): Promise<void> {
     isRunning = true;
     do {
       // Lets the requests that have already arrived join.
       await setImmediate();
-      await runBatch(queue.splice(0, BATCH_MAX));
+      await linger();
+      const batch = queue.splice(0, BATCH_MAX);
+      await runBatch(batch);
+      expected = Math.min(batch.length + queue.length, BATCH_MAX);
     } while (queue.length > 0);
     isRunning = false;
   }
@@ -46,6 +65,7 @@ export function coalesce<In, Out>(
   return input =>
     new Promise((resolve, reject) => {
       queue.push({ input, resolve, reject });
+      if (queue.length >= expected) endLinger?.();
       if (!isRunning) void drain();
     });
 }

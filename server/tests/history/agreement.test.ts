@@ -181,6 +181,8 @@ test('for any history and range, the list, summary, chart, PDF and CSV agree', a
           parent,
           `/students/${studentId}/transactions?limit=200`,
         );
+        const totalsOf = query => parent.get(`/activity/totals${query}`);
+        expect(await totalsOf('')).toEqual(await totalsOf('?from=2000-01-01'));
         const known = new Set(whole.map(entry => entry.id));
         const whileArriving = await allPages(
           parent,

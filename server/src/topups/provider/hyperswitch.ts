@@ -31,20 +31,23 @@ export type HyperswitchSettings = z.output<typeof hyperswitchSettings>;
 const TIMEOUT_MS = 6000;
 const BUSY_TRIES = 3;
 const BUSY_WAIT_MS = 200;
-const ID_ALPHABET =
-  'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 const DUPLICATE = 'HE_01';
 const UNKNOWN = 'HE_02';
 
-const dispatcher = new Agent({ maxResponseSize: 1024 * 1024 });
+const dispatcher = new Agent({
+  connectTimeout: TIMEOUT_MS,
+  headersTimeout: TIMEOUT_MS,
+  bodyTimeout: TIMEOUT_MS,
+  maxResponseSize: 1024 * 1024,
+});
 
 /** A clear no from the provider, by its error code. */
 type Answer<T> =
   { value: T; refusal?: undefined } | { value?: undefined; refusal: string };
 
-/** Exactly 30 characters, as the switch demands. */
+/** Exactly 30 characters, as the switch demands, and legible: parents quote them. */
 export function newProviderId(kind: 'payment' | 'refund'): string {
-  return `${kind.slice(0, 3)}_${randomText(26, ID_ALPHABET)}`;
+  return `${kind.slice(0, 3)}_${randomText(26)}`;
 }
 
 export function hyperswitch(settings: HyperswitchSettings): PaymentProvider {
@@ -61,7 +64,6 @@ export function hyperswitch(settings: HyperswitchSettings): PaymentProvider {
           'content-type': 'application/json',
         },
         body: body && JSON.stringify(body),
-        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       return { status: reply.statusCode, json: await reply.body.json() };
     } catch (error) {
