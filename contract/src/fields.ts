@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { failsWith } from './errors';
 import { languages } from './language';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 export const PAGE_SIZE_MAX = 200;
 
 const anyText = z.string(failsWith('required'));

@@ -196,7 +196,28 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     await pay('paid_unconfirmed', ACCEPTED_CARD, 'lost');
     await pay('being_checked', ACCEPTED_CARD, 'wrong-amount');
 
+    // These take an outage or a long wait to reach, so the last payment is dressed as each.
+    const shown = await parent.get(`/topups/${page.url().split('/').at(-1)}`);
+    for (const [detail, status] of Object.entries({
+      starting: 'pending',
+      processing: 'pending',
+      not_completed: 'failed',
+      closed_by_school: 'failed',
+    })) {
+      await page.route('**/topups/**', route =>
+        route.fulfill({ json: { ...shown, status, detail } }),
+      );
+      await page.reload();
+      await shoot(`payment-${detail}`, paying.states[detail].title);
+      await page.unroute('**/topups/**');
+    }
+
+    await page.route('**/transactions/*', () => {});
     await page.goto(`/app/receipts/${paid}`);
+    await page.getByRole('progressbar').waitFor();
+    await capture(page, `parent-loading-${language}`);
+    await page.unroute('**/transactions/*');
+    await page.reload();
     await shoot('receipt', receipt.number);
     await page.goto(`/app/receipts/${declined}`);
     await shoot('receipt-declined', receipt.viewPayment);

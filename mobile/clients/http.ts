@@ -6,7 +6,7 @@ import type { RequestParts } from '../models/api';
 import { ApiError } from '../models/ApiError';
 import { serverAddress } from './serverAddress';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 /** A whole school's list or cards take longer to travel than a reply. */
 const FILE_TIMEOUT_MS = 120_000;
 

@@ -59,7 +59,7 @@ export function EmptyState({
   );
 }
 
-export function ErrorState({
+function ErrorState({
   error,
   onRetry,
 }: {

@@ -5,7 +5,7 @@ import { useScreenVisible } from '../utils/useAppActive';
 import { dropReply, readReply, storeReply, useCache } from './cache';
 import { useOnline } from './connection';
 
-export const POLL_MS = 15_000;
+const POLL_MS = 15_000;
 
 export interface QueryOptions {
   /** False loads only when the screen appears, and after a save. */

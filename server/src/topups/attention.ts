@@ -1,13 +1,19 @@
 import { fullName, type AttentionItem } from '@cafeteria/contract';
 import { sql } from 'kysely';
+import type { PaymentIssueRow } from '../db/schema';
 import { transact } from '../db/transact';
 import { restateUnposted } from '../ledger/post';
 import { toInstant } from '../platform/clock';
 import { found } from '../platform/errors';
 import { loadSchool } from '../schools/schools';
 import type { Services } from '../services';
-import { SELF_CLOSING } from './issues';
 import { isShare, sharesOf } from './records';
+
+/** These end when the provider's state changes. The admin closes the others. */
+const SELF_CLOSING: PaymentIssueRow['kind'][] = [
+  'paid_unconfirmed',
+  'dispute_open',
+];
 
 const hasOpenShortfall = sql<boolean>`shortfall > "shortfallSettled"`;
 

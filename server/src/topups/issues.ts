@@ -8,12 +8,6 @@ import { isShare } from './records';
 
 type Issue = Omit<PaymentIssueRow, 'id' | 'createdAt' | 'resolvedAt'>;
 
-/** These end when the provider's state changes. The admin closes the others. */
-export const SELF_CLOSING: Issue['kind'][] = [
-  'paid_unconfirmed',
-  'dispute_open',
-];
-
 export function issueOf(
   topup: TopupRow,
   kind: Issue['kind'],
@@ -28,13 +22,7 @@ export async function raiseIssue(tx: Services, issue: Issue): Promise<void> {
   const raised = await tx.db
     .insertInto('paymentIssues')
     .values({ id: newId(), createdAt: tx.clock.now(), ...issue })
-    .onConflict(conflict =>
-      conflict
-        .columns(['schoolId', 'reference', 'kind'])
-        .doUpdateSet({ resolvedAt: null })
-        .where('paymentIssues.resolvedAt', 'is not', null)
-        .where('paymentIssues.kind', 'in', SELF_CLOSING),
-    )
+    .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (raised)
@@ -44,13 +32,13 @@ export async function raiseIssue(tx: Services, issue: Issue): Promise<void> {
     });
 }
 
+/** Forgets a matter that ended by itself, so that it is raised afresh if it comes back. */
 export async function closeIssue(
   tx: Services,
   { schoolId, reference, kind }: Issue,
 ): Promise<void> {
   await tx.db
-    .updateTable('paymentIssues')
-    .set({ resolvedAt: tx.clock.now() })
+    .deleteFrom('paymentIssues')
     .where('schoolId', '=', schoolId)
     .where('reference', '=', reference)
     .where('kind', '=', kind)

@@ -81,5 +81,3 @@ export function client(
     },
   };
 }
-
-export type Client = ReturnType<typeof client>;

@@ -362,6 +362,19 @@ describe('scenario 9: the provider’s figures differ', () => {
     ]).toEqual(['failed closed_by_school', 400, []]);
   });
 
+  test('a payment that goes back to review is listed again', async () => {
+    const { start, deliver, school } = await scene();
+    const { payment } = await start();
+    const [event] = world.sandbox.attempt(payment, true);
+    const listed = [];
+    for (const status of ['review', 'processing', 'review']) {
+      world.sandbox.setStatus(payment, status);
+      await deliver([event]);
+      listed.push((await school.attention()).length);
+    }
+    expect(listed).toEqual([1, 0, 1]);
+  });
+
   test('a review that ends well is credited by the webhook that was kept', async () => {
     const { start, deliver, balance, school } = await scene();
     const topup = await start();

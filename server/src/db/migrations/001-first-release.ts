@@ -172,7 +172,7 @@ const tables = [
   `create index history_of_student on transactions ("studentId", "listedOn", "listedAt", id)`,
   `create index history_of_school on transactions ("schoolId", "listedOn", "listedAt", id)`,
   `create index rare_types_of_school on transactions ("schoolId", type, "listedOn", "listedAt", id) where type <> 'meal'`,
-  `create index rare_types_of_student on transactions ("studentId") where type <> 'meal'`,
+  `create index rare_types_of_student on transactions ("studentId", seq) where type <> 'meal'`,
   `create index pending_of_student on transactions ("studentId", "listedOn", "listedAt", id) where status = 'pending'`,
   `create index open_shortfalls on transactions ("schoolId") where shortfall > "shortfallSettled"`,
 
