@@ -27,7 +27,7 @@ export const labels: Record<Language, Labels> = {
       reversal: 'Correction',
       chargeback: 'Taken back by the bank',
       transfer: 'Transfer',
-      opening_balance: 'Opening balance',
+      opening_balance: 'Balance carried over',
     },
     method: {
       card_online: 'Card, online',
@@ -55,7 +55,7 @@ export const labels: Record<Language, Labels> = {
       reversal: 'Correction',
       chargeback: 'Repris par la banque',
       transfer: 'Transfert',
-      opening_balance: 'Solde initial',
+      opening_balance: 'Solde reporté',
     },
     method: {
       card_online: 'Carte, en ligne',

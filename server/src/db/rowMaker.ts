@@ -8,6 +8,6 @@ export function rowMakerFor(columns: { name: string }[]): RowMaker {
   const members = columns.map(
     ({ name }, index) => `${JSON.stringify(name)}: values[${index}]`,
   );
-  // eslint-disable-next-line @typescript-eslint/no-implied-eval, no-new-func -- the names come from our own SQL, and are quoted
+  // eslint-disable-next-line @typescript-eslint/no-implied-eval -- the names come from our own SQL, and are quoted
   return new Function('values', `return { ${members.join()} }`) as RowMaker;
 }

@@ -11,7 +11,8 @@ import { receiptPdf } from './receiptPdf';
 import { select, type Selection } from './selection';
 import { spendingOf } from './spending';
 import { statementPdf } from './statementPdf';
-import { openingBalance, summaryOf, tally, totalsOf } from './totals';
+import { tally } from './tallies';
+import { openingBalance, summaryOf, totalsOf } from './totals';
 
 interface HistoryCall {
   actor: Actor;

@@ -13,7 +13,8 @@ import type { Actor } from '../access/actor';
 import { Refusal } from '../platform/errors';
 import type { Services } from '../services';
 import { select } from './selection';
-import { currenciesOf, figuresOf, tally } from './totals';
+import { tally } from './tallies';
+import { currenciesOf, figuresOf } from './totals';
 
 const BUCKETS_MAX = 400;
 

@@ -5,70 +5,10 @@ import {
   type Summary,
   type Totals,
 } from '@cafeteria/contract';
-import { sql, type RawBuilder } from 'kysely';
-import { precompiled } from '../db/precompiled';
-import type { TransactionRow } from '../db/schema';
 import { present } from '../platform/errors';
 import type { Services } from '../services';
-import { matching, type Criteria, type Selection } from './selection';
-
-/** Posted entries of one kind, added up. */
-export interface Tally extends Pick<
-  TransactionRow,
-  'type' | 'category' | 'method' | 'amount'
-> {
-  count: number;
-  currency: string;
-  /** Empty unless tallied by day. */
-  day: string;
-}
-
-interface TallyRequest {
-  studentIds?: string[];
-  schoolId?: string;
-  criteria: Criteria;
-  byDay: boolean;
-  /** Nothing narrows it: every posted entry of these students counts. */
-  isWhole: boolean;
-}
-
-const selectTallies = precompiled(
-  (db, { studentIds, schoolId, criteria, byDay, isWhole }: TallyRequest) => {
-    const owned = (idColumn: string): RawBuilder<boolean> =>
-      studentIds
-        ? sql`${sql.id(idColumn)} in (${sql.join(studentIds)})`
-        : sql`"schoolId" = ${schoolId}`;
-    const read = sql`
-    select "schoolId", type, category, method, ${byDay ? sql`"listedOn"` : sql`cast('' as text)`} as day,
-      sum(amount) as amount, count(*) as count
-    from transactions
-    where ${owned('studentId')} and seq is not null and ${isWhole ? sql`type <> 'meal'` : matching(criteria)}
-    group by 1, 2, 3, 4, 5`;
-    // Nearly all entries are meals. They are what the accounts hold less the other entries, so none is read.
-    const impliedMeals = sql`union all
-    select "schoolId", 'meal', 'meal', 'balance', '', sum(amount), sum(count) from (
-      select "schoolId", balance as amount, "lastSeq" as count from students where ${owned('id')}
-      union all select "schoolId", -amount, -count from tallied
-    ) parts group by 1 having sum(count) > 0`;
-    const tallies = sql<Tally>`
-    with tallied as (${read})
-    select tallies.*, currency from (select * from tallied ${isWhole ? impliedMeals : sql``}) tallies
-    join schools on schools.id = "schoolId"`;
-    return { compile: () => tallies.compile(db) };
-  },
-);
-
-export async function tally(
-  { db }: Services,
-  { students, schoolId, criteria }: Selection,
-  byDay = false,
-): Promise<Tally[]> {
-  if (students?.length === 0) return [];
-  const studentIds = students?.map(student => student.id);
-  const narrowing = Object.values({ ...criteria, limitedViewer: undefined });
-  const isWhole = !byDay && narrowing.every(value => value === undefined);
-  return selectTallies(db, { studentIds, schoolId, criteria, byDay, isWhole });
-}
+import type { Selection } from './selection';
+import { tally, type Tally } from './tallies';
 
 type Countable = Pick<Tally, 'type' | 'category' | 'amount'> & {
   count?: number;

@@ -10,12 +10,12 @@ const sum = entries =>
 const cents = (text: string) =>
   Number(text.replace('−', '-').replace(/[^\d-]/g, ''));
 
-// Each begins two days before the zone's clocks change.
+// Each begins shortly before the zone's clocks change.
 const seasons = [
   ['Europe/Paris', '2026-10-23T00:00Z'],
   ['Europe/Paris', '2027-03-26T00:00Z'],
   ['Pacific/Auckland', '2026-09-25T00:00Z'],
-  ['America/Santiago', '2027-04-02T00:00Z'],
+  ['America/Santiago', '2027-03-31T00:00Z'],
 ];
 
 const step = fc.record({
@@ -181,8 +181,19 @@ test('for any history and range, the list, summary, chart, PDF and CSV agree', a
           parent,
           `/students/${studentId}/transactions?limit=200`,
         );
-        const totalsOf = query => parent.get(`/activity/totals${query}`);
-        expect(await totalsOf('')).toEqual(await totalsOf('?from=2000-01-01'));
+        // Totals are worked out in three ways: implied, read at once, and read by month.
+        for (const kind of ['', 'category=meal', 'type=meal,refund']) {
+          const read = await parent.get(
+            `/activity/totals?from=2000-01-01&${kind}`,
+          );
+          expect(await parent.get(`/activity/totals?${kind}`)).toEqual(read);
+          expect(
+            await school.admin.get(`/transactions/totals?${kind}`),
+          ).toEqual(read);
+          expect(
+            await school.admin.get(`/transactions/totals?${range}&${kind}`),
+          ).toEqual(await parent.get(`/activity/totals?${range}&${kind}`));
+        }
         const known = new Set(whole.map(entry => entry.id));
         const whileArriving = await allPages(
           parent,
