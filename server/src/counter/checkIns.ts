@@ -4,7 +4,6 @@ import {
   localDateAt,
   type Transaction,
 } from '@cafeteria/contract';
-import type { Actor } from '../access/actor';
 import type { RequestKey } from '../access/endpoint';
 import { transact } from '../db/transact';
 import { lockAccounts, type Account } from '../ledger/accounts';
@@ -14,22 +13,21 @@ import { post, type Draft } from '../ledger/post';
 import { coalesce } from '../platform/coalesce';
 import { present, Refusal } from '../platform/errors';
 import type { Services } from '../services';
+import { identify, type Diner, type Presentation } from './identify';
 import { alreadyServed, selectMealsOn, type MealDay } from './scan';
 
 const LINGER_MS = 4;
 
-export interface MealOrder {
-  actor: Actor;
+interface MealOrder extends Presentation {
   requestKey: RequestKey;
-  /** A refusal counts only for a new order: a retry succeeds though its code has expired. */
-  diner: { studentId: string; mealPrice?: number } | Refusal;
   localDate?: string;
 }
 
 type MealDraft = Draft & { id: string; mealDate: string };
 
 function draftMeal(
-  { actor, diner, localDate }: MealOrder,
+  { actor, localDate }: MealOrder,
+  diner: Diner,
   id: string,
   accounts: Map<string, Account>,
   now: number,
@@ -96,17 +94,27 @@ async function serveMeals(
     tx,
     orders.map(order => order.requestKey),
   );
+  // A refusal here counts only for a new order: a retry succeeds though its code has expired.
+  const diners = await identify(tx, orders);
   const accounts = await lockAccounts(
     tx,
-    orders.flatMap(({ diner }) =>
-      diner instanceof Refusal ? [] : diner.studentId,
-    ),
+    diners.flatMap(diner => (diner instanceof Refusal ? [] : diner.studentId)),
   );
   const fresh = orders.flatMap((order, index) => {
     const claim = present(claims[index]);
     if (claim instanceof Refusal || !claim.isFirst) return [];
     const id = claim.resultId;
-    return { id, order, draft: draftMeal(order, id, accounts, tx.clock.now()) };
+    return {
+      id,
+      order,
+      draft: draftMeal(
+        order,
+        present(diners[index]),
+        id,
+        accounts,
+        tx.clock.now(),
+      ),
+    };
   });
   const drafts = fresh.flatMap(({ draft }) =>
     draft instanceof Refusal ? [] : draft,

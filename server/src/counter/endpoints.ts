@@ -1,34 +1,19 @@
-import { routes, type RouteRequest } from '@cafeteria/contract';
-import type { Actor } from '../access/actor';
+import { routes } from '@cafeteria/contract';
 import { endpoint, type Endpoint } from '../access/endpoint';
 import { schoolOf } from '../access/reach';
 import { lockAccount } from '../ledger/accounts';
 import { postOnce } from '../ledger/postOnce';
-import { present, Refusal } from '../platform/errors';
+import { Refusal } from '../platform/errors';
 import { loadStudent, refuseIfArchived } from '../schools/students';
 import type { Services } from '../services';
-import { mealServer, type MealOrder } from './checkIns';
+import { mealServer } from './checkIns';
 import { dashboardOf } from './dashboard';
 import { qrCodesOf } from './qrCodes';
-import { identifier, readTicket, scan } from './scan';
+import { scan } from './scan';
 import { draftUndo } from './undo';
 
 export function counterEndpoints(services: Services): Endpoint[] {
-  const identify = identifier(services);
   const serveMeal = mealServer(services);
-
-  async function dinerOf(
-    actor: Actor,
-    { ticket, code, studentId }: RouteRequest<typeof routes.checkIn>['body'],
-  ): Promise<MealOrder['diner']> {
-    if (ticket) return readTicket(services, actor, ticket);
-    try {
-      return { studentId: studentId ?? (await identify(actor, present(code))) };
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-  }
 
   return [
     endpoint(routes.getQrCodes, async ({ actor, params }) => {
@@ -38,20 +23,11 @@ export function counterEndpoints(services: Services): Endpoint[] {
         await loadStudent(services, schoolOf(actor), params.id),
       );
     }),
-    endpoint(routes.scan, async ({ actor, body }) =>
-      scan(
-        services,
-        actor,
-        body.studentId ?? (await identify(actor, present(body.code))),
-      ),
+    endpoint(routes.scan, ({ actor, body }) =>
+      scan(services, { actor, ...body }),
     ),
     endpoint(routes.checkIn, async ({ actor, body, requestKey }) => ({
-      transaction: await serveMeal({
-        actor,
-        requestKey,
-        diner: await dinerOf(actor, body),
-        localDate: body.localDate,
-      }),
+      transaction: await serveMeal({ actor, requestKey, ...body }),
     })),
     endpoint(routes.recordCounterTopup, call =>
       postOnce(services, call, async tx => {

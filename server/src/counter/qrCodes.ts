@@ -47,15 +47,15 @@ export function studentIdInQr(code: string): string | undefined {
 }
 
 /** Accepts the current slot and the one before. */
-export function checkQrCode(
+export function faultOfQrCode(
   { vault, clock }: Services,
   student: Pick<StudentRow, 'id' | 'sealedQrSecret'>,
   code: string,
-): void {
+): Refusal | undefined {
   const slot = Number(code.split('.')[1]);
   const secret = vault.open<string>(student.sealedQrSecret);
   if (!sameSecret(code, codeFor(student.id, secret, slot)))
-    throw new Refusal('student_unknown');
+    return new Refusal('student_unknown');
   const age = Math.floor(clock.now() / SLOT_MS) - slot;
-  if (age !== 0 && age !== 1) throw new Refusal('code_expired');
+  return age === 0 || age === 1 ? undefined : new Refusal('code_expired');
 }

@@ -4,9 +4,8 @@ import {
   mealsCovered,
   type Child,
 } from '@cafeteria/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../access/actor';
-import { inReach, reachOf, type Reach } from '../access/reach';
 import { precompiled } from '../db/precompiled';
 import { isStandingMeal } from '../ledger/entries';
 import { toInstant } from '../platform/clock';
@@ -17,11 +16,21 @@ import { PACE_DAYS, runsOutOn } from './forecast';
 const mealsOfChild = sql`from transactions
   where transactions."studentId" = students.id and ${isStandingMeal}`;
 
+// In a subquery the date is hidden from PostgreSQL, which would otherwise plan each call anew.
+const mealsSince = (date: string): RawBuilder<unknown> =>
+  sql`${mealsOfChild} and "mealDate" > (select cast(${date} as text))`;
+
 // Every open screen polls this, so it is one statement that reads only indexes and a few rows.
 const selectChildren = precompiled(
-  (db, { reach, paceSince }: { reach: Reach; paceSince: string }) =>
+  (db, { userIds, paceSince }: { userIds: string[]; paceSince: string }) =>
     db
-      .selectFrom('students')
+      .selectFrom(
+        sql<{ viewerId: string; childId: string }>`(
+          select "parentId" as "viewerId", "studentId" as "childId" from "guardianLinks" where "parentId" in (${sql.join(userIds)})
+          union all select id, "studentId" from users where id in (${sql.join(userIds)})
+        )`.as('family'),
+      )
+      .innerJoin('students', 'students.id', 'childId')
       .innerJoin('schools', 'schools.id', 'students.schoolId')
       .leftJoin('transactions as meal', join =>
         join.on(
@@ -30,7 +39,12 @@ const selectChildren = precompiled(
           sql<string>`(select id ${mealsOfChild} order by "mealDate" desc limit 1)`,
         ),
       )
-      .select(['students.id', 'students.schoolId', 'students.status'])
+      .select([
+        'viewerId',
+        'students.id',
+        'students.schoolId',
+        'students.status',
+      ])
       .select(['firstName', 'lastName', 'className', 'balance', 'lowThreshold'])
       .select(['schools.name as schoolName', 'currency', 'timezone'])
       .select(['mealPrice', 'yearStartMonth'])
@@ -41,30 +55,29 @@ const selectChildren = precompiled(
         'meal.mealDate as lastMealOn',
         'meal.listedAt as lastMealAt',
         'meal.amount as lastMealAmount',
-        sql<number>`(select count(*) ${mealsOfChild} and "mealDate" > ${paceSince})`.as(
+        sql<number>`(select count(*) ${mealsSince(paceSince)})`.as(
           'recentMeals',
         ),
         sql<
           string | null
-        >`(select "mealDate" ${mealsOfChild} and "mealDate" > ${paceSince} order by "mealDate" limit 1)`.as(
+        >`(select "mealDate" ${mealsSince(paceSince)} order by "mealDate" limit 1)`.as(
           'firstRecentOn',
         ),
       ])
-      .where(inReach(reach))
       .orderBy('students.id'),
 );
 
-/** A parent's children, or a student's own account. */
-export async function childrenOf(
+/** For each of these users, a parent's children or a student's own account. */
+export async function childrenOfEach(
   { db, clock }: Services,
-  actor: Actor,
-): Promise<Child[]> {
+  userIds: string[],
+): Promise<Child[][]> {
   const now = clock.now();
   const rows = await selectChildren(db, {
-    reach: reachOf(actor),
+    userIds,
     paceSince: toInstant(now - PACE_DAYS * DAY_MS).slice(0, 10),
   });
-  return rows.map(row => {
+  const view = (row: (typeof rows)[number]): Child => {
     const { lastMealOn: lastOn, firstRecentOn: firstOn } = row;
     const today = localDateAt(now, row.timezone);
     return {
@@ -99,7 +112,15 @@ export async function childrenOf(
             })
           : null,
     };
-  });
+  };
+  return userIds.map(id => rows.filter(row => row.viewerId === id).map(view));
+}
+
+export async function childrenOf(
+  services: Services,
+  actor: Actor,
+): Promise<Child[]> {
+  return (await childrenOfEach(services, [actor.userId])).flat();
 }
 
 export async function childOf(

@@ -1,15 +1,19 @@
 import { routes } from '@cafeteria/contract';
 import { endpoint, type Endpoint } from '../access/endpoint';
 import { inReach, reachOf } from '../access/reach';
+import { coalesce } from '../platform/coalesce';
 import { wholeList } from '../platform/lists';
 import type { Services } from '../services';
-import { childOf, childrenOf } from './children';
+import { childOf, childrenOfEach } from './children';
 import { redeemLinkCode, removeGuardian } from './guardians';
 
 export function familyEndpoints(services: Services): Endpoint[] {
+  const poll = coalesce((userIds: string[]) =>
+    childrenOfEach(services, userIds),
+  );
   return [
     endpoint(routes.listChildren, async ({ actor }) =>
-      wholeList(await childrenOf(services, actor)),
+      wholeList(await poll(actor.userId)),
     ),
     endpoint(routes.getOwnStudent, ({ actor }) =>
       childOf(services, actor, actor.studentId),
