@@ -6,12 +6,10 @@ import { install, INSTALLATION, root, run, whenStale } from './steps.js';
 const { env } = process;
 const has = entry => existsSync(path.join(root, entry));
 
-// For a global install from git, npm first installs its temporary clone globally.
+// npm would put its temporary clone where the package belongs, and then delete it.
 if (env.npm_config_global && '_PACOTE_NO_PREPARE_' in env) {
-  // It runs this script again before it packs the clone, and that is when to build.
-  if (env.npm_config_install_links) process.exit(0);
   console.error(
-    'Add --install-links: without it, npm leaves a broken link in place of a global install from git.',
+    'npm cannot build a git address during a global install. Run "npm pack <the address>", and install the file that it makes.',
   );
   process.exit(1);
 }

@@ -15,9 +15,8 @@ export const root = path.resolve(import.meta.dirname, '..');
 
 const NOT_SOURCE = ['node_modules', 'tests', '.expo', 'android', 'ios'];
 
-// A global install from git hands its settings down; this checkout needs its own.
-const INHERITED =
-  /^npm_config_(global|prefix|omit|location|dry_run|install_links)$/i;
+// An install from git hands its settings down; this checkout needs its own.
+const INHERITED = /^npm_config_(global|prefix|omit|location|dry_run)$/i;
 const environment = {
   ...Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !INHERITED.test(name)),
