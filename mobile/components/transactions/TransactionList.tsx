@@ -6,6 +6,7 @@ import { groupByDay, type TransactionDay } from '../../data/transactionDays';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { useFormat } from '../../utils/useFormat';
+import { ListCell } from '../ListCell';
 import { CardSlice, useEndlessList, type PagedListProps } from '../PagedList';
 import { Text } from '../Text';
 import { TransactionRow } from './TransactionRow';
@@ -80,6 +81,7 @@ export function TransactionList<Item extends Transaction | Meal>({
       {...useEndlessList(props)}
       sections={days}
       stickySectionHeadersEnabled
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={KEEP_POSITION}
       keyExtractor={row => row.id}
       renderSectionHeader={({ section }) => (
