@@ -77,7 +77,7 @@ export function TransactionList<Item extends Transaction | Meal>({
   }, [items, hasMore]);
 
   return (
-    <SectionList
+    <SectionList<Transaction, TransactionDay>
       {...useEndlessList(props)}
       sections={days}
       stickySectionHeadersEnabled
