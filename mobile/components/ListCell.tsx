@@ -1,5 +1,6 @@
-import type { FlatListProps } from 'react-native';
+import type { FunctionComponent } from 'react';
+import type { CellRendererProps } from 'react-native';
 
 /** Phones use the list's own cell. */
-export const ListCell: FlatListProps<unknown>['CellRendererComponent'] =
-  undefined;
+export const ListCell:
+  FunctionComponent<CellRendererProps<unknown>> | undefined = undefined;
