@@ -153,6 +153,31 @@ test('a keyboard-style scanner serves a queue with no tap on the field', async (
   expect(await balanceOf(withQr)).toBe(1000);
 });
 
+test('a keyboard-style scanner reads a card that looks like a name, and a name stays a search', async () => {
+  await newStudent(admin, {
+    firstName: 'Wanda',
+    cardCode: 'KQXW',
+    balance: 1000,
+  });
+  const page = await till('scan');
+  await input(page, SEARCH).click();
+  const lookedUp = page.waitForResponse('**/scan');
+  await typeCode(page, 'Wanda');
+  await lookedUp;
+  await see(page, 'Wanda Martin');
+  expect(await input(page, SEARCH).inputValue()).toBe('Wanda');
+  expect(await page.getByRole('alert').count()).toBe(0);
+
+  await input(page, SEARCH).clear();
+  await typeCode(page, 'KQXW');
+  await button(page, 'Confirm').click();
+  await see(page, 'Wanda Martin served');
+  await page.locator('input:focus').waitFor();
+  await typeCode(page, 'KQXW');
+  await see(page, 'Nothing was debited');
+  await expect.poll(() => input(page, SEARCH).inputValue()).toBe('');
+});
+
 test('a short balance is topped up from Confirm, which then serves', async () => {
   const student = await named('Elio', 100);
   const page = await till('scan');

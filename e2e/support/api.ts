@@ -151,6 +151,7 @@ export async function newStudent(
     firstName?: string;
     lastName?: string;
     className?: string;
+    cardCode?: string;
   } = {},
 ) {
   const student = await admin.post('/students', {

@@ -11,6 +11,8 @@ import { useTill } from './till';
 export interface CodeReader {
   /** For a code that someone entered on purpose. */
   lookUp: (code: string) => void;
+  /** For a word that may be a name or a card. Tells whether it was a card. */
+  tryAsCard: (word: string) => Promise<boolean>;
   /** For the camera's stream of reads. */
   read: (code: string) => void;
   busy: boolean;
@@ -34,21 +36,25 @@ export function useCodeReader(): CodeReader {
     }, [gate]),
   );
 
-  async function lookUp(code: string): Promise<void> {
-    if (inHand.current || !navigation.isFocused()) return;
+  async function lookUp(code: string, mayBeName = false): Promise<boolean> {
+    if (inHand.current || !navigation.isFocused()) return false;
     inHand.current = code;
     setBusy(true);
     setRefusal(null);
     try {
       const scan = await call(routes.scan, { body: { code } });
-      if (!navigation.isFocused()) return;
+      if (!navigation.isFocused()) return true;
       rememberStudent(scan.student);
       useTill.setState({ scan });
       navigation.navigate('ConfirmMeal', { studentId: scan.student.id });
+      return true;
     } catch (cause) {
       gate.holdWhileSeen(code);
       inHand.current = null;
-      setRefusal(ApiError.from(cause));
+      const error = ApiError.from(cause);
+      if (mayBeName && error.code === 'student_unknown') return false;
+      setRefusal(error);
+      return !error.retryable;
     } finally {
       setBusy(false);
     }
@@ -56,6 +62,7 @@ export function useCodeReader(): CodeReader {
 
   return {
     lookUp,
+    tryAsCard: word => lookUp(word, true),
     read: code => {
       if (code && gate.admits(code)) void lookUp(code);
     },

@@ -1,3 +1,5 @@
+import { field } from '@cafeteria/contract';
+
 /** How long a refused code must be out of sight before it counts again. */
 export const OUT_OF_SIGHT_MS = 2000;
 /** How long a child has to put their code away once Confirm has closed. */
@@ -8,6 +10,11 @@ const CODE_SHAPE = /^(?:\d+|(?=.*\d)\S{5,})$/;
 /** Tells what a keyboard-style scanner typed from a name, or a class like "CM1". */
 export function looksLikeCode(typed: string): boolean {
   return CODE_SHAPE.test(typed);
+}
+
+/** A school's own cards may be short, or all letters, and so look like a name. */
+export function couldBeCard(typed: string): boolean {
+  return field.cardCode.safeParse(typed).success;
 }
 
 export interface ScanGate {

@@ -17,7 +17,7 @@ import { useSchool } from '../../context/schoolQueries';
 import { useTill } from '../../context/till';
 import { useCodeReader } from '../../context/useCodeReader';
 import { useStudentSearch } from '../../context/useStudentSearch';
-import { looksLikeCode } from '../../data/scanGate';
+import { couldBeCard, looksLikeCode } from '../../data/scanGate';
 import type { TextKey } from '../../locales';
 import type { ApiError, FailureCode } from '../../models/ApiError';
 import type { ScreenProps } from '../../models/navigation';
@@ -71,11 +71,17 @@ export function Scan({ navigation }: ScreenProps<'Scan'>): ReactNode {
     }, []),
   );
 
-  function enterCode(typed: string): void {
-    if (!looksLikeCode(typed)) return;
+  function readyForNextCode(): void {
     search.setText('');
     scansByKeyboard.current = true;
-    if (online) reader.lookUp(typed);
+  }
+
+  async function enterCode(typed: string): Promise<void> {
+    if (looksLikeCode(typed)) {
+      readyForNextCode();
+      if (online) reader.lookUp(typed);
+    } else if (online && couldBeCard(typed) && (await reader.tryAsCard(typed)))
+      readyForNextCode();
   }
 
   return (

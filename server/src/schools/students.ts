@@ -19,7 +19,9 @@ import { cardKeyOf, fold } from './spelling';
 export type StudentFields = z.output<typeof studentFields>;
 export type StudentRecord = StudentRow & { userId: string | null };
 
-export const newCardCode = (): string => randomText(10);
+/** The leading digit tells a till that this is no name, even once the card is withdrawn. */
+export const newCardCode = (): string =>
+  randomText(1, '23456789') + randomText(9);
 
 /** What is typed about a student, with the columns that follow from it. */
 export function describedAs({

@@ -139,7 +139,7 @@ test('a class’s cards and letters are printed, and a letter’s code links its
   const cards = (
     await pdfPages(school.admin, '/print/cards.pdf?className=3B')
   ).join();
-  expect(cards.match(/\b[A-Z0-9]{10}\b/g)).toEqual(
+  expect(cards.match(/\b\d[A-Z0-9]{9}\b/g)).toEqual(
     students.map(student => student.cardCode),
   );
   const letters = await pdfPages(school.admin, '/print/letters.pdf', 'POST', {
