@@ -2,11 +2,13 @@ import { DAY_MS } from '@cafeteria/contract';
 import { expect, test } from 'vitest';
 import {
   apiAs,
+  atRest,
   demoServer,
   newParent,
   newStudent,
   openAs,
   see,
+  serverNow,
   setClock,
 } from './support';
 
@@ -53,7 +55,7 @@ test('acceptance check 9: crossing the threshold sends one alert, and a second m
   await expect.poll(() => page.url()).toContain(child.id);
   await see(page, '€8.50');
 
-  await setClock(server, Date.now() + DAY_MS);
+  await setClock(server, serverNow() + DAY_MS);
   await serve();
   await nextPoll(page);
   await see(page, '€5.00');
@@ -67,7 +69,11 @@ test('a new device shows no old alert, and the switch stops new ones', async () 
   expect((await parent.get('/notifications')).items).toHaveLength(1);
 
   const page = await openAndWaitForPoll(parent.user.email);
-  await page.waitForTimeout(500);
+  // The device notes its place just before it shows what is new.
+  await expect
+    .poll(() => page.evaluate(() => sessionStorage.getItem('alerts')))
+    .toContain('lastId');
+  await atRest(page);
   expect(await alertOf(page).count()).toBe(0);
 
   await Promise.all([

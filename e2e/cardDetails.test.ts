@@ -4,7 +4,14 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openSqliteFile } from '../server/src/db/sqlite';
 import { createVault } from '../server/src/platform/vault';
-import { button, mailTo, openAs, see, startServer } from './support';
+import {
+  button,
+  mailTo,
+  openAs,
+  see,
+  SHIFTED_CLOCK,
+  startServer,
+} from './support';
 import {
   ACCEPTED_CARD,
   newFamily,
@@ -33,7 +40,7 @@ test('card details reach neither the API, the database, the logs, the mail nor t
   const folder = mkdtempSync(path.join(tmpdir(), 'cafeteria-cards-'));
   const server = await startServer({
     args: ['demo'],
-    env: { DATA_DIR: folder, LOG_LEVEL: 'info' },
+    env: { ...SHIFTED_CLOCK, DATA_DIR: folder, LOG_LEVEL: 'info' },
   });
   onTestFinished(() =>
     server.stop().then(() => rmSync(folder, { recursive: true, force: true })),

@@ -13,6 +13,7 @@ import {
   openPage,
   runCommand,
   see,
+  SHIFTED_CLOCK,
   startServer,
   tab,
 } from './support';
@@ -51,6 +52,7 @@ const CLASS_LIST = Buffer.from(
 async function emptyService(smtpUrl: string) {
   const port = String(await freePort());
   const env = {
+    ...SHIFTED_CLOCK,
     PORT: port,
     PUBLIC_URL: `http://localhost:${port}`,
     DATA_DIR: await mkdtemp(path.join(tmpdir(), 'cafeteria-first-day-')),

@@ -8,8 +8,10 @@ import {
   demoServer,
   invitedStudent,
   newStudent,
+  onServerTime,
   openAs,
   see,
+  serverNow,
   tab,
 } from './support';
 
@@ -37,7 +39,7 @@ test('a screenshot of Student home gives a code that pays, on a phone whose cloc
   const { id } = await newStudent(admin, { balance: 1000 });
   const page = await openAs(server, await invitedStudent(server, admin, id), {
     prepare: opening =>
-      opening.clock.setSystemTime(Date.now() + 20 * MINUTE_MS),
+      opening.clock.setSystemTime(serverNow() + 20 * MINUTE_MS),
   });
   await see(page, /Refreshes in \d+ s/);
 
@@ -52,7 +54,9 @@ test('a screenshot of Student home gives a code that pays, on a phone whose cloc
 });
 
 test('offline after a reload, the balance stays readable and the codes go on for half an hour', async () => {
-  const page = await openAs(server, 'student@demo.test');
+  const page = await openAs(server, 'student@demo.test', {
+    prepare: onServerTime,
+  });
   await see(page, 'No meal yet today');
   const balance = await page.getByText(/^€/).first().textContent();
   const slotOf = async () =>
@@ -64,9 +68,9 @@ test('offline after a reload, the balance stays readable and the codes go on for
   await see(page, /Offline – last updated \d\d:\d\d/);
   await see(page, balance);
 
-  await page.clock.setSystemTime(Date.now() + 10 * MINUTE_MS);
+  await page.clock.setSystemTime(serverNow() + 10 * MINUTE_MS);
   await expect.poll(slotOf).toBeGreaterThanOrEqual(firstSlot + 10);
-  await page.clock.setSystemTime(Date.now() + 40 * MINUTE_MS);
+  await page.clock.setSystemTime(serverNow() + 40 * MINUTE_MS);
   await see(page, 'No code to show');
 
   await page.unrouteAll();

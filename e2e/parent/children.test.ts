@@ -4,6 +4,7 @@ import {
   demoServer,
   input,
   newStudent,
+  onServerTime,
   openAs,
   see,
   tab,
@@ -73,7 +74,7 @@ test('what was loaded stays readable after a restart with no server', async () =
     { balance: 1000 },
   ]);
   await serveMeal(admin, children[0]);
-  const page = await openAs(server, email);
+  const page = await openAs(server, email, { prepare: onServerTime });
   await see(page, 'Ate today at');
   await button(page, /^Noa Martin/).click();
   await button(page, 'Transactions').click();

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { formatDate, formatMoney, shiftDays } from '@cafeteria/contract';
 import { expect, test } from 'vitest';
 import {
+  atRest,
   button,
   demoServer,
   input,
@@ -116,16 +117,16 @@ test('a poll adds rows without moving the list, near its top or far down', async
     [70, 260],
   ]) {
     await scrollTo(rowOf(reading));
-    await page.waitForTimeout(500);
+    await atRest(page);
     await rowOf(reading).evaluate(row =>
       row.scrollIntoView({ block: 'center' }),
     );
-    await page.waitForTimeout(1000);
+    await atRest(page);
     const before = await rowOf(reading).boundingBox();
     await payCash(arriving + 1);
     await payCash(arriving);
     await rowOf(arriving).waitFor();
-    await page.waitForTimeout(1000);
+    await atRest(page);
     const after = await rowOf(reading).boundingBox();
     expect(Math.abs(after.y - before.y)).toBeLessThan(2);
   }

@@ -6,8 +6,7 @@ import { newFamily, rows, serveMeal } from '../support/family';
 const server = demoServer();
 
 test('a meal in Auckland keeps its day and time on a phone in London', async () => {
-  const year = new Date().getUTCFullYear() + 1;
-  await setClock(server, Date.parse(`${year}-09-30T23:10:00Z`));
+  await setClock(server, Date.parse('2027-09-30T23:10:00Z'));
   const { admin, email, children } = await newFamily(
     server,
     [{ balance: 1000 }],
@@ -17,12 +16,12 @@ test('a meal in Auckland keeps its day and time on a phone in London', async () 
   const page = await openAs(server, email, { timezoneId: 'Europe/London' });
   await see(page, 'Ate today at 12:10');
   await rows(page).first().click();
-  await see(page, `1 October ${year}, 12:10`);
+  await see(page, '1 October 2027, 12:10');
 
   await page.goto(`/app/children/${children[0].id}/statement`);
-  await see(page, `October ${year}`);
+  await see(page, 'October 2027');
   await see(page, 'Spent on 1 meal');
   await button(page, 'Last month').click();
   await see(page, 'Spent on 0 meals');
-  expect(page.url()).toContain(`to=${year}-09-30`);
+  expect(page.url()).toContain('to=2027-09-30');
 });

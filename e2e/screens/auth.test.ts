@@ -6,10 +6,12 @@ import {
   button,
   capture,
   demoServer,
+  EMAILED_CODE,
   enterCode,
   input,
   openPage,
   PASSWORD,
+  readMailAfter,
   see,
   submitPassword,
 } from '../support';
@@ -41,9 +43,14 @@ test.each(['en', 'fr'] as const)(
     await shot('discard', common[language].discard.title);
     await button(page, common[language].discard.confirm).click();
 
-    await submitPassword(page, 'parent@demo.test', PASSWORD, language);
+    const code = await readMailAfter(
+      server,
+      'parent@demo.test',
+      EMAILED_CODE,
+      () => submitPassword(page, 'parent@demo.test', PASSWORD, language),
+    );
     await shot('code', words.demo.openMail);
-    await enterCode(page, '000000', language);
+    await enterCode(page, code === '000000' ? '111111' : '000000', language);
     await shot('code-wrong', errorText('wrong_code', language));
 
     await page.goto('/app/forgot');

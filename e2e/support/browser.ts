@@ -6,6 +6,8 @@ import type { Server } from './server';
 export const PHONE = { width: 390, height: 844 };
 
 const LOCAL_HOSTS = ['localhost', '127.0.0.1'];
+/** Longer than a list's pauses between batches of rows. */
+const STILL_FRAMES = 10;
 
 export interface PageOptions {
   path?: string;
@@ -77,6 +79,33 @@ export async function openPage(
   await prepare?.(page);
   await page.goto(address);
   return page;
+}
+
+/**
+ * Waits until the page has stopped changing. It counts frames and not time, so
+ * on a busy machine it waits longer.
+ */
+export function atRest(page: Page) {
+  return page.evaluate(async stillFrames => {
+    await document.fonts.ready;
+    let still = 0;
+    const restart = () => {
+      still = 0;
+    };
+    const changes = new MutationObserver(restart);
+    changes.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+    document.addEventListener('scroll', restart, true);
+    for (; still < stillFrames; still += 1)
+      await new Promise(resolve => {
+        requestAnimationFrame(resolve);
+      });
+    changes.disconnect();
+    document.removeEventListener('scroll', restart, true);
+  }, STILL_FRAMES);
 }
 
 // Screens under the top one stay in the page, hidden, so these skip what cannot be seen.

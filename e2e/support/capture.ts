@@ -2,7 +2,7 @@ import path from 'node:path';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
-import { PHONE } from './browser';
+import { atRest, PHONE } from './browser';
 
 const FOLDER = path.resolve(import.meta.dirname, '../../.screenshots');
 const SIZES = {
@@ -20,11 +20,6 @@ const RULES = [
 ];
 /** As in the app's styles: large-text settings enlarge nothing past this. */
 const LARGEST_TEXT = 40;
-
-async function settle(page: Page) {
-  await page.evaluate(() => document.fonts.ready.then(() => null));
-  await page.waitForTimeout(200);
-}
 
 async function violations(page: Page) {
   // The debugger's evaluation is not bound by the content security policy.
@@ -89,7 +84,7 @@ export async function capture(page: Page, name: string) {
   const original = page.viewportSize() ?? PHONE;
   const saving = process.env.SCREENSHOTS === '1';
   const check = async (variant: string) => {
-    await settle(page);
+    await atRest(page);
     if (saving)
       await page.screenshot({
         path: path.join(FOLDER, `${name}-${variant}.png`),
@@ -99,7 +94,7 @@ export async function capture(page: Page, name: string) {
       .toEqual([]);
   };
 
-  await settle(page);
+  await atRest(page);
   expect.soft(await violations(page), `axe on ${name}`).toEqual([]);
   for (const [variant, size] of Object.entries(
     saving ? SIZES : { 320: SIZES[320] },
@@ -108,7 +103,7 @@ export async function capture(page: Page, name: string) {
     await check(variant);
   }
   await page.setViewportSize(PHONE);
-  await settle(page);
+  await atRest(page);
   const enlarged = await enlargeText(page);
   await check('large-text');
   await enlarged.evaluate(texts =>

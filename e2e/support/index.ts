@@ -1,9 +1,11 @@
 import { afterAll, beforeAll } from 'vitest';
+import { SHIFTED_CLOCK } from './clock';
 import { startServer, type Server } from './server';
 
 export * from './api';
 export * from './browser';
 export * from './capture';
+export * from './clock';
 export * from './server';
 export * from './signIn';
 
@@ -11,7 +13,7 @@ export * from './signIn';
 export function demoServer() {
   const server = {} as Server;
   beforeAll(async () => {
-    Object.assign(server, await startServer());
+    Object.assign(server, await startServer({ env: SHIFTED_CLOCK }));
   });
   afterAll(() => server.stop?.());
   return server;
