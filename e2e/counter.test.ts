@@ -8,6 +8,7 @@ import {
   newStudent,
   openAs,
   see,
+  serverNow,
   setClock,
   tab,
   text,
@@ -128,6 +129,36 @@ test('cards are read one after another, and Undo gives a meal back', async () =>
   await pickStudent(page, 'Ben');
   await button(page, 'Confirm').click();
   await see(page, 'balance €3.50');
+});
+
+test('a camera that starts after Scan has closed is turned off', async () => {
+  const page = await till('dashboard', { cameraFile: fakeCamera().file });
+  const camera = await page.evaluateHandle(() => {
+    const devices = navigator.mediaDevices;
+    const open = devices.getUserMedia.bind(devices);
+    const slow = { streams: [], finishStarting: () => {} };
+    const started = new Promise<void>(resolve => {
+      slow.finishStarting = resolve;
+    });
+    devices.getUserMedia = async constraints => {
+      const stream = await open(constraints);
+      slow.streams.push(stream);
+      return started.then(() => stream);
+    };
+    return slow;
+  });
+  const running = () =>
+    camera.evaluate(({ streams }) => streams.map(stream => stream.active));
+
+  await button(page, 'Scan').click();
+  await expect.poll(running).toEqual([true]);
+  await tab(page, 'Dashboard').click();
+  await see(page, 'Meals served');
+  await camera.evaluate(slow => slow.finishStarting());
+  await expect.poll(running).toEqual([false]);
+
+  await button(page, 'Scan').click();
+  await expect.poll(running).toEqual([false, true]);
 });
 
 test('a keyboard-style scanner serves a queue with no tap on the field', async () => {
@@ -299,7 +330,7 @@ test('undoing a top-up that was partly spent tells of the shortfall', async () =
 test('acceptance check 8: a QR code over two minutes old has expired', async () => {
   const student = await studentWithQr(server, admin, { balance: 1000 });
   const camera = fakeCamera(qrFrame(student.qr));
-  await setClock(server, Date.now() + 125_000);
+  await setClock(server, serverNow() + 125_000);
   const page = await till('scan', { cameraFile: camera.file });
   await see(page, 'Code expired');
   expect(await balanceOf(student)).toBe(1000);
@@ -311,7 +342,7 @@ test('a Confirm left open past its ticket asks again, at the new price', async (
   await pickStudent(page, 'Iris');
   await expect.poll(() => button(page, 'Confirm').isEnabled()).toBe(true);
   await admin.patch('/school', { mealPrice: 400 });
-  await setClock(server, Date.now() + 600_000);
+  await setClock(server, serverNow() + 600_000);
 
   await button(page, 'Confirm').click();
   await see(page, 'Check the price, then confirm again');
