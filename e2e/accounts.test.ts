@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import {
   apiAs,
+  atRest,
   button,
   demoServer,
   EMAILED_CODE,
@@ -12,6 +13,7 @@ import {
   newStudent,
   openAs,
   openPage,
+  passSignIn,
   PASSWORD,
   readMailAfter,
   request,
@@ -240,6 +242,47 @@ test('Back and reload keep their place, and nothing is left after signing out', 
   expect(await storedKeys(page)).toEqual([]);
   await page.goBack();
   await heading('Sign in');
+});
+
+test('a link opened while signed out leads to its page, but not for the next user', async () => {
+  const parent = await newParent(server);
+  const child = await newStudent(await apiAs(server, 'admin@demo.test'), {
+    parent,
+  });
+  const path = `/app/children/${child.id}?tab=transactions`;
+  const page = await openPage(server, { path });
+  await passSignIn(server, page, parent.user.email);
+  await see(page, 'Low-balance alert');
+  await expect.poll(() => page.url()).toBe(server.url + path);
+  await page.goBack();
+  await see(page, 'Recent activity');
+
+  await tab(page, 'Activity').click();
+  await tab(page, 'Account').click();
+  await page.reload();
+  await button(page, 'Sign out').click();
+  await expect.poll(() => page.url()).toContain('sign-in');
+  await page.goBack();
+  await signIn(server, page, 'parent@demo.test');
+  await atRest(page);
+  expect(await page.getByRole('heading', { level: 1 }).innerText()).toBe(
+    'Home',
+  );
+});
+
+test('a reload after the session ended comes back to its page', async () => {
+  const parent = await newParent(server);
+  const page = await openAs(server, parent.user.email, {
+    path: '/health',
+  });
+  await parent.post('/account/password', {
+    currentPassword: PASSWORD,
+    password: NEW_PASSWORD,
+  });
+  await page.goto('/app/account/name');
+  await see(page, 'Your session has ended');
+  await passSignIn(server, page, parent.user.email, NEW_PASSWORD);
+  await input(page, 'Your name').waitFor();
 });
 
 test('a session that was ended elsewhere returns to Sign in', async () => {

@@ -34,7 +34,7 @@ export async function submitPassword(
 }
 
 /** Signs in through the screens, reading the code from the demo's mailbox. */
-export async function signIn(
+export async function passSignIn(
   server: Server,
   page: Page,
   email: string,
@@ -44,6 +44,12 @@ export async function signIn(
     submitPassword(page, email, password),
   );
   await enterCode(page, code);
+}
+
+/** Signs in, and waits for the tabs. */
+export async function signIn(...steps: Parameters<typeof passSignIn>) {
+  const [, page] = steps;
+  await passSignIn(...steps);
   await page.getByRole('tablist').waitFor();
 }
 

@@ -1,24 +1,16 @@
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSession } from '../context/session';
 import { UserContext } from '../context/useUser';
-import type { Flow } from '../models/flow';
-import type { StackParams } from '../models/navigation';
 import { colors } from '../styles/colors';
 import { flowFor } from './flows';
+import { navigationRef, useLinking } from './linking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
-
-export const navigationRef = createNavigationContainerRef<StackParams>();
 
 const theme = {
   ...DefaultTheme,
@@ -29,36 +21,11 @@ const theme = {
   },
 };
 
-const pathsOf = (
-  entries: Record<string, { path: string }>,
-): Record<string, string> =>
-  Object.fromEntries(
-    Object.entries(entries).map(([name, { path }]) => [name, path]),
-  );
-
-function linkingFor(
-  { tabs, screens }: Required<Flow>,
-  signedIn: boolean,
-): LinkingOptions<StackParams> {
-  return {
-    prefixes: ['cafeteria://'],
-    config: {
-      path: 'app',
-      // A screen opened by its address still has somewhere to go back to.
-      initialRouteName: signedIn ? 'Tabs' : 'SignIn',
-      screens: {
-        ...(signedIn && { Tabs: { screens: pathsOf(tabs) } }),
-        ...pathsOf(screens),
-      },
-    },
-  };
-}
-
 export function Navigation(): ReactNode {
   const { t, i18n } = useTranslation();
   const user = useSession(state => state.user);
   const flow = useMemo(() => flowFor(user), [user]);
-  const linking = useMemo(() => linkingFor(flow, user !== null), [flow, user]);
+  const linking = useLinking(user);
 
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = i18n.language;

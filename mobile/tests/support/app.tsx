@@ -37,9 +37,8 @@ export async function renderApp({
   params = undefined,
 } = {}) {
   // Loaded late, so that a test's own mocks reach the screens.
-  const { Navigation, navigationRef } = jest.requireActual(
-    '../../screens/Navigation',
-  );
+  const { Navigation } = jest.requireActual('../../screens/Navigation');
+  const { navigationRef } = jest.requireActual('../../screens/linking');
   const { flowFor } = jest.requireActual('../../screens/flows');
   if (user) await startSession(aSession(user));
   render(
