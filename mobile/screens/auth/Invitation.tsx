@@ -1,12 +1,11 @@
 import { errorText, routes } from '@cafeteria/contract';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { call } from '../../clients/api';
 import { Banner } from '../../components/Banner';
-import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { SaveButton } from '../../components/forms/SaveButton';
-import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { startSession } from '../../context/session';
@@ -14,7 +13,7 @@ import { useSave } from '../../context/useSave';
 import { currentLanguage } from '../../locales';
 import type { ScreenProps } from '../../models/navigation';
 import { useZodForm } from '../../utils/useZodForm';
-import { ConsentField } from './ConsentField';
+import { NewAccountFields } from './NewAccountFields';
 
 const schema = routes.acceptInvitation.body.omit({ token: true });
 
@@ -35,19 +34,9 @@ export function Invitation({ route }: ScreenProps<'Invitation'>): ReactNode {
       {token ? (
         <>
           <Text color="secondary">{t('auth.invitation.intro')}</Text>
-          <TextField
-            control={form.control}
-            name="name"
-            label={t('auth.name')}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-          <NewPasswordField
-            control={form.control}
-            name="password"
-            label={t('auth.password')}
-          />
-          <ConsentField control={form.control} name="consent" />
+          <FormProvider {...form}>
+            <NewAccountFields />
+          </FormProvider>
           <SaveButton
             save={save}
             label={t('auth.register.submit')}
