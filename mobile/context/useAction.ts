@@ -28,3 +28,9 @@ export function useAction({ perform, question, done, invalidates }: Action): {
     },
   };
 }
+
+export function useDownload(
+  perform: Action['perform'],
+): ReturnType<typeof useAction> {
+  return useAction({ perform, invalidates: false });
+}

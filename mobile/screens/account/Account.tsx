@@ -8,21 +8,16 @@ import { Card, SectionCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { signOut } from '../../context/session';
-import { useSave } from '../../context/useSave';
+import { useDownload } from '../../context/useAction';
 import type { ScreenProps } from '../../models/navigation';
 import { colors } from '../../styles/colors';
-import { toast } from '../../utils/toast';
 import { Preferences } from './Preferences';
 import { Profile } from './Profile';
 
 export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation();
-  const download = useSave(
-    () => downloadAndShare(routes.exportAccount, {}, t('account.downloadName')),
-    {
-      invalidates: false,
-      onError: error => toast(error.text, { kind: 'error' }),
-    },
+  const download = useDownload(() =>
+    downloadAndShare(routes.exportAccount, {}, t('account.downloadName')),
   );
 
   return (
@@ -59,7 +54,7 @@ export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
           icon="download"
           tone="purple"
           title={t('account.download')}
-          onPress={download.run}
+          onPress={download.start}
           trailing={
             download.busy ? (
               <ActivityIndicator

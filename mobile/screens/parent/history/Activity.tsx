@@ -8,6 +8,7 @@ import { NoChildren } from '../../../components/family/NoChildren';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, Loaded } from '../../../components/States';
 import { TransactionList } from '../../../components/transactions/TransactionList';
+import { useDownload } from '../../../context/useAction';
 import { usePagedQuery } from '../../../context/usePagedQuery';
 import { useQuery } from '../../../context/useQuery';
 import { readFilter } from '../../../data/activityFilter';
@@ -17,7 +18,6 @@ import { layout } from '../../../styles/layout';
 import { useFormat } from '../../../utils/useFormat';
 import { ActivityFilters, ActivitySearch } from './ActivityFilters';
 import { ActivityTotals } from './ActivityTotals';
-import { useDownload } from './useDownload';
 
 export function Activity({
   route,
@@ -105,7 +105,7 @@ export function Activity({
           accessibilityLabel={t('parent.activity.export')}
           busy={csv.busy}
           disabled={list.items.length === 0}
-          onPress={csv.run}
+          onPress={csv.start}
         />
       }
     >

@@ -15,12 +15,12 @@ import { Screen } from '../../../components/Screen';
 import { EntryActions } from '../../../components/staff/EntryActions';
 import { Loaded } from '../../../components/States';
 import { ReceiptCard } from '../../../components/transactions/ReceiptCard';
+import { useDownload } from '../../../context/useAction';
 import { useQuery } from '../../../context/useQuery';
 import { useUser } from '../../../context/useUser';
 import type { ScreenProps } from '../../../models/navigation';
 import { useAppNavigation } from '../../../utils/useAppNavigation';
 import { useFormat } from '../../../utils/useFormat';
-import { useDownload } from './useDownload';
 
 interface Props {
   entry: Transaction;
@@ -126,7 +126,7 @@ function ShareButton({ entry }: Props): ReactNode {
       icon="share"
       label={t('entries.receipt.share')}
       busy={share.busy}
-      onPress={share.run}
+      onPress={share.start}
     />
   );
 }

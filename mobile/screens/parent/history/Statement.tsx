@@ -21,6 +21,7 @@ import { DetailRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { useDownload } from '../../../context/useAction';
 import { useQuery } from '../../../context/useQuery';
 import {
   NAMED_PERIODS,
@@ -32,7 +33,6 @@ import type { ScreenProps } from '../../../models/navigation';
 import { layout } from '../../../styles/layout';
 import { sameJson } from '../../../utils/sameJson';
 import { useFormat } from '../../../utils/useFormat';
-import { useDownload } from './useDownload';
 
 const styles = StyleSheet.create({ ruled: { gap: 10, paddingTop: 12 } });
 
@@ -160,14 +160,14 @@ function ChildStatement({
         icon="file-text"
         label={t('parent.statement.pdf')}
         busy={pdf.busy}
-        onPress={pdf.run}
+        onPress={pdf.start}
       />
       <Button
         variant="secondary"
         icon="download"
         label={t('parent.activity.export')}
         busy={csv.busy}
-        onPress={csv.run}
+        onPress={csv.start}
       />
       {picking && (
         <DateRangeDialog
