@@ -206,6 +206,16 @@ test('with a lost webhook it reads as paid, offers no Retry, and credits on the 
   expect(await balances()).toEqual({ Noa: 2400 });
 });
 
+test('Back asks about a typed amount, and paying it does not', async () => {
+  const { page } = await atTopUp();
+  await input(page, 'Amount for Noa').fill('23');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await payOnPage(await pressing(page, 'Pay €23.00'));
+  await see(page, 'Success');
+  expect(await page.getByRole('dialog').count()).toBe(0);
+});
+
 test('Pay is disabled offline', async () => {
   const { page } = await atTopUp();
   await button(page, '€20.00').click();

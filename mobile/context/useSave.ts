@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError, type FailureCode } from '../models/ApiError';
 import { invalidate } from './cache';
 
 interface SaveOptions<Input, Result, Fields extends FieldValues> {
   onSuccess?: (result: Result, input: Input) => unknown;
+  /** Navigates after success, unless the user has left: it would close another screen. */
+  leave?: (result: Result) => void;
   onError?: (error: ApiError) => void;
   /** A refusal that names one of this form's fields is shown beside it. */
   form?: Pick<UseFormReturn<Fields>, 'getValues' | 'setError'>;
@@ -39,6 +41,7 @@ export function useSave<
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
   {
     onSuccess,
+    leave,
     onError,
     form,
     fieldOf,
@@ -48,6 +51,13 @@ export function useSave<
   const [state, setState] = useState<SaveState>({ busy: false, error: null });
   const running = useRef(false);
   const keys = useRef(new Map<string, string>());
+  const mounted = useRef(true);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
 
   function showBesideField(error: ApiError): boolean {
     const name =
@@ -69,6 +79,7 @@ export function useSave<
       keys.current.clear();
       if (invalidates) invalidate();
       await onSuccess?.(result, input);
+      if (mounted.current) leave?.(result);
       setState({ busy: false, error: null });
     } catch (cause) {
       const error = ApiError.from(cause);

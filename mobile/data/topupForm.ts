@@ -30,3 +30,11 @@ export function fieldsOf(
   });
   return { ...typed(request), siblings: request.siblings.map(typed) };
 }
+
+type TypedShare = Partial<z.input<typeof share>>;
+
+export function amountsIn(
+  fields: TypedShare & { siblings?: TypedShare[] },
+): string[] {
+  return [fields, ...(fields.siblings ?? [])].map(({ amount }) => amount ?? '');
+}

@@ -25,10 +25,8 @@ export function ChangePassword({
     {
       form,
       fieldOf: { wrong_password: 'currentPassword' },
-      onSuccess: () => {
-        toast(t('account.password.changed'));
-        navigation.goBack();
-      },
+      onSuccess: () => toast(t('account.password.changed')),
+      leave: () => navigation.goBack(),
     },
   );
   const submit = form.handleSubmit(save.run);

@@ -19,10 +19,8 @@ export function EditName({ navigation }: ScreenProps<'EditName'>): ReactNode {
   const form = useZodForm(schema, { name: useUser().name });
   const save = useSave(saveAccount, {
     form,
-    onSuccess: () => {
-      toast(t('common.saved'));
-      navigation.goBack();
-    },
+    onSuccess: () => toast(t('common.saved')),
+    leave: () => navigation.goBack(),
   });
   const submit = form.handleSubmit(save.run);
   useDiscardGuard(form.formState.isDirty && !save.busy);

@@ -26,10 +26,8 @@ function ReplyForm({ message }: { message: SupportMessage }): ReactNode {
       call(routes.answerSupportMessage, { params: { id: message.id }, body }),
     {
       form,
-      onSuccess: () => {
-        toast(t('office.inbox.sent'));
-        navigation.goBack();
-      },
+      onSuccess: () => toast(t('office.inbox.sent')),
+      leave: () => navigation.goBack(),
     },
   );
   useDiscardGuard(form.formState.isDirty && !save.busy);

@@ -49,8 +49,8 @@ export function MoveBalance({
               amount: format.money(amount, entry.currency),
             }),
           );
-        navigation.goBack();
       },
+      leave: () => navigation.goBack(),
     },
   );
   useDiscardGuard(form.formState.isDirty && !save.busy);

@@ -51,8 +51,8 @@ function StudentForm({ student, send, onSaved }: Props): ReactNode {
     onSuccess: saved => {
       rememberStudent(saved);
       toast(t('common.saved'));
-      onSaved(saved);
     },
+    leave: onSaved,
   });
   const { isDirty, dirtyFields } = form.formState;
   useDiscardGuard(isDirty && !save.busy);

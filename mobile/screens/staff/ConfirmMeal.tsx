@@ -30,10 +30,8 @@ export function ConfirmMeal({
     (ticket: string, idempotencyKey) =>
       call(routes.checkIn, { body: { ticket }, idempotencyKey }),
     {
-      onSuccess: ({ transaction }) => {
-        useTill.setState({ served: transaction });
-        backToScan();
-      },
+      onSuccess: ({ transaction }) => useTill.setState({ served: transaction }),
+      leave: backToScan,
       onError: ({ code }) => {
         if (code === 'code_expired') renew();
         if (code === 'insufficient_funds') void record.refetch();

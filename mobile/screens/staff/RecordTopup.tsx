@@ -51,8 +51,8 @@ export function RecordTopup({
             name: studentName,
           }),
         );
-        navigation.goBack();
       },
+      leave: () => navigation.goBack(),
     },
   );
   useDiscardGuard(form.watch('amount') !== '' && !save.busy);

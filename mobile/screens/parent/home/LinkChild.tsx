@@ -8,6 +8,7 @@ import { SaveButton } from '../../../components/forms/SaveButton';
 import { TextField } from '../../../components/forms/TextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useDiscardGuard } from '../../../context/useDiscardGuard';
 import { useSave } from '../../../context/useSave';
 import type { ScreenProps } from '../../../models/navigation';
 import { typeScale } from '../../../styles/type';
@@ -32,13 +33,13 @@ export function LinkChild({ navigation }: ScreenProps<'LinkChild'>): ReactNode {
         already_linked: 'code',
         too_many_guardians: 'code',
       },
-      onSuccess(child) {
-        toast(t('parent.link.done', { name: child.firstName }));
-        navigation.popTo('Tabs', { screen: 'Home' });
-      },
+      onSuccess: child =>
+        toast(t('parent.link.done', { name: child.firstName })),
+      leave: () => navigation.popTo('Tabs', { screen: 'Home' }),
     },
   );
   const submit = form.handleSubmit(save.run);
+  useDiscardGuard(form.formState.isDirty && !save.busy);
 
   return (
     <Screen title={t('parent.link.title')}>

@@ -26,6 +26,7 @@ import { DetailRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { useOnline } from '../../../context/connection';
+import { useDiscardGuard } from '../../../context/useDiscardGuard';
 import { useSave } from '../../../context/useSave';
 import {
   shortName,
@@ -49,8 +50,9 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
   const [chosen, setChosen] = useState<{ fromId?: string; toId?: string }>({});
   const { from, to, givers, receivers } = transferSides(child, family, chosen);
   const form = useZodForm(schema, { amount: '' });
-  const amount = schema.safeParse(useWatch({ control: form.control })).data
-    ?.amount;
+  const typed = useWatch({ control: form.control, name: 'amount' });
+  const amount = schema.shape.amount.safeParse(typed).data;
+  const [tapped, setTapped] = useState('');
   const money = (value: number): string => format.money(value, child.currency);
   const option = (each: Child): { value: string; label: string } => ({
     value: each.id,
@@ -70,13 +72,20 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
             name: to.firstName,
           }),
         );
-        navigation.goBack();
       },
+      leave: () => navigation.goBack(),
     },
   );
   const submit = form.handleSubmit(fields =>
     save.run({ ...fields, fromStudentId: from.id, toStudentId: to.id }),
   );
+  useDiscardGuard(typed !== '' && typed !== tapped && !save.busy);
+
+  function chooseWhole(): void {
+    const text = formatDecimal(from.balance, format.language);
+    setTapped(text);
+    form.setValue('amount', text, { shouldValidate: true });
+  }
 
   const footer = (
     <>
@@ -121,15 +130,7 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
           <Chip
             label={t('topup.move.whole', { amount: money(from.balance) })}
             selected={amount === from.balance}
-            onPress={() =>
-              form.setValue(
-                'amount',
-                formatDecimal(from.balance, format.language),
-                {
-                  shouldValidate: true,
-                },
-              )
-            }
+            onPress={chooseWhole}
           />
         </View>
       )}

@@ -1,5 +1,10 @@
 import type { Child } from '@cafeteria/contract';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,9 +18,10 @@ import { PaymentSteps } from '../../../components/payments/PaymentSteps';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../context/connection';
+import { useDiscardGuard } from '../../../context/useDiscardGuard';
 import { schoolmatesOf, shortName, takesTopups } from '../../../data/family';
 import { sameRequest, totalOf } from '../../../data/payments';
-import { fieldsOf, topupForm } from '../../../data/topupForm';
+import { amountsIn, fieldsOf, topupForm } from '../../../data/topupForm';
 import type { TopupRequest } from '../../../models/payment';
 import { layout } from '../../../styles/layout';
 import { useAppNavigation } from '../../../utils/useAppNavigation';
@@ -57,6 +63,12 @@ export function TopUpForm({
     other => !siblings.fields.some(share => share.studentId === other.id),
   );
 
+  // Amounts that a chip or the resumed request filled in are not worth a question.
+  const [offered, setOffered] = useState(() => ['', ...amountsIn(typed)]);
+  useDiscardGuard(
+    !pay.busy && amountsIn(typed).some(text => !offered.includes(text)),
+  );
+
   // The total's error stands under the first amount, and any amount can put it right.
   const { isSubmitted } = formState;
   useEffect(() => {
@@ -70,6 +82,7 @@ export function TopUpForm({
   };
 
   async function dropResumed(): Promise<void> {
+    form.reset();
     await rememberedPayment.write(null);
     navigation.goBack();
   }
@@ -78,7 +91,10 @@ export function TopUpForm({
     child: who,
     control,
     name,
-    onChoose: text => form.setValue(name, text),
+    onChoose: text => {
+      setOffered([...offered, text]);
+      form.setValue(name, text);
+    },
     onSubmit: submit,
   });
 
