@@ -29,10 +29,15 @@ export function useUnfinishedPayments(): UnfinishedPayments {
   const query = useQuery(routes.listOpenTopups);
   const [mountedAt] = useState(Date.now);
   const asked = query.error !== null || (query.updatedAt ?? 0) >= mountedAt;
-  const opened = useQuery(
+  const openedQuery = useQuery(
     routes.getTopup,
     last?.stage === 'opened' ? { params: { id: last.topupId } } : null,
-  ).data;
+  );
+  const opened = openedQuery.data;
+  const openedIsKnown =
+    last?.stage !== 'opened' ||
+    opened !== undefined ||
+    openedQuery.error !== null;
   const request = last?.stage === 'unanswered' ? last.request : undefined;
   const pending = query.data?.items ?? [];
   // The server may have that request after all. It is shown once, as whichever can go on.
@@ -45,7 +50,7 @@ export function useUnfinishedPayments(): UnfinishedPayments {
   );
 
   return {
-    ready: last !== undefined && asked,
+    ready: last !== undefined && asked && openedIsKnown,
     topups: opened ? [opened, ...others] : others,
     unanswered: twin && !stalled ? undefined : request,
     query,

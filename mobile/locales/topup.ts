@@ -27,8 +27,8 @@ const en = {
     archived: '{{name}} has left the school, so the account takes no money.',
   },
   unfinished: {
-    title: 'Your last payment',
-    hint: 'Look at it before paying again, so that you do not pay twice.',
+    title: 'Before you pay again',
+    hint: 'Check what you have already started, so that you do not pay twice.',
     another: 'Make another payment',
     summary: '{{amount}} for {{names}}',
     unanswered: 'Your payment did not start',
@@ -142,8 +142,8 @@ const fr: typeof en = {
       '{{name}} a quitté l’école : son compte ne peut plus être rechargé.',
   },
   unfinished: {
-    title: 'Votre dernier paiement',
-    hint: 'Consultez-le avant de payer à nouveau, pour ne pas payer deux fois.',
+    title: 'Avant de payer à nouveau',
+    hint: 'Vérifiez ce que vous avez déjà commencé, pour ne pas payer deux fois.',
     another: 'Faire un autre paiement',
     summary: '{{amount}} pour {{names}}',
     unanswered: 'Votre paiement n’a pas démarré',

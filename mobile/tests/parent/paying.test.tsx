@@ -3,14 +3,17 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { rememberedPayment, startPayment } from '../../clients/payments';
+import { invalidate } from '../../context/cache';
 import { forgetSession, startSession } from '../../context/session';
 import {
   aChild,
   aSession,
+  later,
   page,
   refusal,
   renderApp,
   server,
+  settle,
   timedOut,
 } from '../support';
 import { aPaidTopup, aRequest, aTopup } from './samples';
@@ -179,6 +182,34 @@ describe('on a phone', () => {
     await press('Pay €20.00');
     await appears('Waiting for your payment');
     expect(keysSent()).toEqual(['kept']);
+  });
+
+  test('a payment that arrived out of sight is shown first, however slowly it loads', async () => {
+    const reply = later();
+    server.on(routes.getTopup, reply.handler);
+    await startSession(aSession());
+    await rememberedPayment.write({ stage: 'opened', topupId: topup.id });
+    await renderApp({ user: null });
+    await press('Top up Noa');
+    await settle();
+    await act(async () => reply.give(aPaidTopup()));
+    await appears('Before you pay again');
+    expect(screen.queryByLabelText('Amount for Noa')).toBeNull();
+  });
+
+  test('a sibling who is unlinked meanwhile leaves the total', async () => {
+    const sam = aChild({ id: 'student-2', firstName: 'Sam' });
+    server.on(routes.listChildren, page([aChild(), sam]));
+    await renderApp();
+    await press('Top up Noa');
+    await press('€20.00');
+    await press('Add Sam');
+    fireEvent.changeText(screen.getByLabelText('Amount for Sam'), '30');
+    await appears('Pay €50.00');
+
+    server.on(routes.listChildren, page([aChild()]));
+    await act(async () => invalidate());
+    expect(await appears('Pay €20.00')).toBeVisible();
   });
 
   test('Retry after an expired payment starts a new one for the same amount', async () => {

@@ -63,6 +63,15 @@ export function TopUpForm({
     other => !siblings.fields.some(share => share.studentId === other.id),
   );
 
+  // A sibling who was unlinked meanwhile has no card, and must leave the total too.
+  const { remove } = siblings;
+  const unlinkedAt = siblings.fields.findIndex(
+    share => !family.some(other => other.id === share.studentId),
+  );
+  useEffect(() => {
+    if (unlinkedAt >= 0) remove(unlinkedAt);
+  }, [unlinkedAt, remove]);
+
   // Amounts that a chip or the resumed request filled in are not worth a question.
   const [offered, setOffered] = useState(() => ['', ...amountsIn(typed)]);
   useDiscardGuard(
@@ -141,7 +150,7 @@ export function TopUpForm({
             <ShareCard
               key={share.id}
               {...shareProps(sibling, `siblings.${index}.amount`)}
-              onRemove={() => siblings.remove(index)}
+              onRemove={() => remove(index)}
             />
           )
         );
