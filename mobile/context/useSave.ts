@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError, type FailureCode } from '../models/ApiError';
 import { invalidate } from './cache';
@@ -10,7 +10,7 @@ interface SaveOptions<Input, Result, Fields extends FieldValues> {
   leave?: (result: Result) => void;
   onError?: (error: ApiError) => void;
   /** A refusal that names one of this form's fields is shown beside it. */
-  form?: Pick<UseFormReturn<Fields>, 'getValues' | 'setError'>;
+  form?: Pick<UseFormReturn<Fields>, 'getValues' | 'setError' | 'watch'>;
   /** The field to blame for refusals that name none. */
   fieldOf?: Partial<Record<FailureCode, Path<Fields>>>;
   /** False when nothing on the server changes, as for a download. */
@@ -59,6 +59,15 @@ export function useSave<
     };
   }, []);
 
+  const reset = useCallback(
+    () => setState(before => ({ ...before, error: null })),
+    [],
+  );
+
+  // Other input is another request, so its button must not read Retry.
+  const watch = state.error?.retryable ? form?.watch : undefined;
+  useEffect(() => watch?.(reset).unsubscribe, [watch, reset]);
+
   function showBesideField(error: ApiError): boolean {
     const name =
       fieldOf?.[error.code] ?? (error.field as Path<Fields> | undefined);
@@ -90,9 +99,5 @@ export function useSave<
     }
   }
 
-  return {
-    ...state,
-    run,
-    reset: () => setState(before => ({ ...before, error: null })),
-  };
+  return { ...state, run, reset };
 }

@@ -7,6 +7,7 @@ import {
   type TransactionType,
 } from '@cafeteria/contract';
 import type { StaffHistoryParams } from '../models/staffParams';
+import { validRange } from './periods';
 
 export const TRANSACTION_TYPES = Object.keys(
   labels.en.type,
@@ -25,6 +26,18 @@ const WITH_CORRECTIONS: Partial<Record<TransactionType, StaffHistoryFilter>> = {
   meal: { type: 'meal,reversal', category: 'meal' },
   topup_counter: { type: 'topup_counter,reversal', category: 'topup' },
 };
+
+/** They can come from a typed address, so what makes no sense is dropped. */
+export function checkedParams(
+  params: StaffHistoryParams = {},
+): StaffHistoryParams {
+  return {
+    ...validRange(params),
+    period: (['month', 'all'] as const).find(each => each === params.period),
+    type: TRANSACTION_TYPES.find(each => each === params.type),
+    studentId: params.studentId,
+  };
+}
 
 export function periodOf({
   period,

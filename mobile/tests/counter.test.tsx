@@ -261,3 +261,26 @@ test('an entry of an earlier day sends a cashier to the admin', async () => {
   expect(screen.getByText(/Only an admin can undo/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
+
+test('History ignores what a mistyped address asks for', async () => {
+  server.on(routes.listSchoolTransactions, page([]));
+  await open('StaffHistory', { from: 'x', to: '2026-13-45', type: 'y' });
+  expect(server.requestsTo(routes.listSchoolTransactions)[0].query).toEqual({
+    from: '2026-10-05',
+    to: '2026-10-05',
+  });
+});
+
+test('after a lost reply, another amount is not offered as a Retry', async () => {
+  server.on(routes.getStudent, aStudent('Noa'));
+  server.on(routes.recordCounterTopup, () => Promise.reject(noConnection()));
+  await open('RecordTopup', { studentId: 'Noa' });
+  fireEvent.changeText(screen.getByLabelText('Amount'), '20');
+  await press('Save top-up');
+  await press('Retry');
+  expect(button('Retry')).toBeVisible();
+
+  fireEvent.changeText(screen.getByLabelText('Amount'), '25');
+  await settle();
+  expect(button('Save top-up')).toBeVisible();
+});

@@ -9,14 +9,14 @@ import { TransactionList } from '../../components/transactions/TransactionList';
 import { both, useSchool, useSchoolDay } from '../../context/schoolQueries';
 import { usePagedQuery } from '../../context/usePagedQuery';
 import { useQuery } from '../../context/useQuery';
-import { filterOf } from '../../data/staffHistoryFilter';
+import { checkedParams, filterOf } from '../../data/staffHistoryFilter';
 import type { ScreenProps } from '../../models/navigation';
 
 export function StaffHistory({
   route,
   navigation,
 }: ScreenProps<'StaffHistory'>): ReactNode {
-  const params = route.params ?? {};
+  const params = checkedParams(route.params);
   const { t } = useTranslation();
   const day = useSchoolDay();
   const context = both(useSchool(), day);
@@ -28,6 +28,8 @@ export function StaffHistory({
 
   const empty = (
     <EmptyState
+      icon="search"
+      tone="grey"
       title={t('staff.history.empty')}
       message={t('staff.history.emptyHelp')}
     />

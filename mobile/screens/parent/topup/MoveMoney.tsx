@@ -81,6 +81,11 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
   );
   useDiscardGuard(typed !== '' && typed !== tapped && !save.busy);
 
+  function chooseSides(sides: typeof chosen): void {
+    setChosen(sides);
+    save.reset();
+  }
+
   function chooseWhole(): void {
     const text = formatDecimal(from.balance, format.language);
     setTapped(text);
@@ -111,13 +116,13 @@ function MoveForm({ child, family, familyQuery }: ChildInFamily): ReactNode {
         label={t('topup.move.from')}
         options={givers.map(option)}
         value={from.id}
-        onChange={fromId => setChosen({ ...chosen, fromId })}
+        onChange={fromId => chooseSides({ ...chosen, fromId })}
       />
       <Select
         label={t('topup.move.to')}
         options={receivers.map(option)}
         value={to.id}
-        onChange={toId => setChosen({ fromId: from.id, toId })}
+        onChange={toId => chooseSides({ fromId: from.id, toId })}
       />
       <AmountField
         control={form.control}
