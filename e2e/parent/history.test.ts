@@ -196,7 +196,7 @@ test('filters narrow the rows, the totals and the CSV alike, and survive a reloa
   await expect
     .poll(totals)
     .toContain(
-      `4 transactions · ${formatDate(meal.localDate, 'en', 'd MMM yyyy')}`,
+      `4 transactions · ${formatDate(meal.localDate, 'en', 'd\u00a0MMM\u00a0yyyy')}`,
     );
 });
 

@@ -23,14 +23,13 @@ test.each(['en', 'fr'] as const)(
       path: '/app/account',
     });
     const back = () => button(page, common[language].back).click();
-    const shot = async (name, landmark) => {
+    const shot = async (name, landmark, subject?) => {
       await see(page, landmark);
-      await capture(page, `account-${name}-${language}`);
+      await capture(page, `account-${name}-${language}`, subject);
     };
 
     await shot('home', words.preferences);
-    await button(page, words.signOut).scrollIntoViewIfNeeded();
-    await shot('home-end', words.signOut);
+    await shot('home-end', words.signOut, button(page, words.signOut));
 
     await button(page, words.editName).click();
     await shot('name', common[language].save);

@@ -55,10 +55,10 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
 
   async function open(email, path = '/') {
     const page = await openAs(server, email, { language, path });
-    const shoot = async (name, awaited) => {
+    const shoot = async (name, awaited, subject?) => {
       await see(page, awaited);
       await expect.poll(() => page.getByRole('progressbar').count()).toBe(0);
-      await capture(page, `parent-${name}-${language}`);
+      await capture(page, `parent-${name}-${language}`, subject);
     };
     return { page, shoot };
   }
@@ -73,6 +73,9 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     await page.goto('/app/children/nobody');
     await shoot('child-missing', words.child.missing);
     await page.goto('/app/receipts/nothing');
+    await shoot('receipt-missing', common[language].notFound);
+    await page.route('**/transactions/*', route => route.abort());
+    await page.reload();
     await shoot('receipt-error', common[language].loadFailed);
   });
 
@@ -107,9 +110,11 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     await page.locator('canvas').first().waitFor();
     await shoot('spending', words.spending.by.day);
     await button(page, words.spending.periods.year).click();
-    await see(page, words.spending.by.month);
-    await button(page, words.spending.openBar).first().scrollIntoViewIfNeeded();
-    await shoot('spending-bars', words.spending.by.month);
+    await shoot(
+      'spending-bars',
+      words.spending.by.month,
+      page.locator('canvas').first(),
+    );
   });
 
   test('with long names and large amounts', async () => {
@@ -174,7 +179,11 @@ describe.each(['en', 'fr'] as const)('the parent’s screens in %s', language =>
     ).click();
     await page.getByRole('textbox').last().fill('3');
     await button(page, paying.pay).click();
-    await shoot('top-up-refused', errorText('topup_range', language));
+    await shoot(
+      'top-up-refused',
+      errorText('topup_range', language),
+      page.getByRole('textbox').last(),
+    );
 
     async function pay(state, card?, scenario?) {
       const { id, paymentUrl, transactions } = await parent.post('/topups', {

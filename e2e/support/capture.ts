@@ -1,6 +1,6 @@
 import path from 'node:path';
 import axe from 'axe-core';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { atRest, PHONE } from './browser';
 
@@ -78,17 +78,22 @@ function enlargeText(page: Page) {
 
 /**
  * Checks what the page shows now with axe, and for sideways overflow when narrow
- * and with large text. With SCREENSHOTS=1 it saves pictures too.
+ * and with large text. With SCREENSHOTS=1 it saves pictures too, in
+ * which `subject` stays in view.
  */
-export async function capture(page: Page, name: string) {
+export async function capture(page: Page, name: string, subject?: Locator) {
   const original = page.viewportSize() ?? PHONE;
   const saving = process.env.SCREENSHOTS === '1';
   const check = async (variant: string) => {
     await atRest(page);
-    if (saving)
+    if (saving) {
+      await subject?.evaluate(shown =>
+        shown.scrollIntoView({ block: 'center' }),
+      );
       await page.screenshot({
         path: path.join(FOLDER, `${name}-${variant}.png`),
       });
+    }
     expect
       .soft(await overflowing(page), `${name} overflows at ${variant}`)
       .toEqual([]);

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../styles/colors';
-import { GUTTER, layout, RADIUS, TOUCH_TARGET } from '../styles/layout';
+import { layout, RADIUS, TOUCH_TARGET } from '../styles/layout';
 import { chosenState } from '../utils/chosenState';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
+
+/** Under this width, four periods do not fit on one line. */
+const NARROW_WIDTH = 360;
 
 const styles = StyleSheet.create({
   chip: {
@@ -12,12 +15,14 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  stretched: { flexGrow: 1, paddingHorizontal: 6 },
   chosenChip: { borderColor: colors.blue, backgroundColor: colors.blue },
   track: {
     flexDirection: 'row',
@@ -33,6 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: RADIUS - 3,
   },
+  halfSegment: { minWidth: '50%' },
   chosenSegment: { backgroundColor: colors.darkBlue },
 });
 
@@ -40,10 +46,18 @@ interface ChipProps {
   label: string;
   selected?: boolean;
   icon?: IconName;
+  /** Shares out its line, which then holds more chips. */
+  stretch?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, selected, icon, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  selected,
+  icon,
+  stretch,
+  onPress,
+}: ChipProps): ReactNode {
   const color = selected ? 'white' : 'secondary';
   const shownIcon = icon ?? (selected ? 'check' : undefined);
   return (
@@ -54,6 +68,7 @@ export function Chip({ label, selected, icon, onPress }: ChipProps): ReactNode {
       style={({ pressed }) => [
         layout.centered,
         styles.chip,
+        stretch && styles.stretched,
         selected && styles.chosenChip,
         pressed && layout.dimmed,
       ]}
@@ -79,13 +94,15 @@ export function Chips<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  stretch,
+}: ChoiceProps<Value> & Pick<ChipProps, 'stretch'>): ReactNode {
   return (
     <View role="group" aria-label={label} style={layout.wrap}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
           label={option.label}
+          stretch={stretch}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -101,6 +118,8 @@ export function PeriodSwitch<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const inPairs =
+    useWindowDimensions().width < NARROW_WIDTH && options.length > 3;
   return (
     <View role="group" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -114,6 +133,7 @@ export function PeriodSwitch<Value>({
             style={({ pressed }) => [
               layout.centered,
               styles.segment,
+              inPairs && styles.halfSegment,
               (chosen || pressed) && styles.chosenSegment,
             ]}
           >

@@ -5,10 +5,7 @@ import { layout } from '../styles/layout';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
 
-const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: 8 },
-  icon: { paddingTop: 2 },
-});
+const styles = StyleSheet.create({ fact: { gap: 8 } });
 
 interface Props {
   icon: IconName;
@@ -19,10 +16,8 @@ interface Props {
 /** A short line of text after a small icon. */
 export function Fact({ icon, text, color = 'secondary' }: Props): ReactNode {
   return (
-    <View style={styles.fact}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={color} />
-      </View>
+    <View style={[layout.row, styles.fact]}>
+      <Icon name={icon} size={16} color={color} />
       <Text variant="small" color={color} style={layout.fill}>
         {text}
       </Text>

@@ -77,7 +77,11 @@ export function ListRow({
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Text variant="strong">{title}</Text>
-          {value ? <Text variant="strong">{value}</Text> : null}
+          {value ? (
+            <Text variant="strong" style={layout.atEnd}>
+              {value}
+            </Text>
+          ) : null}
         </View>
         {subtitle ? (
           <Text variant="small" color="muted">
@@ -102,7 +106,7 @@ export function DetailRow({
   return (
     <View accessible style={[layout.spread, styles.detail]}>
       <Text color="secondary">{label}</Text>
-      <Text variant="strong" selectable>
+      <Text variant="strong" selectable style={layout.atEnd}>
         {value}
       </Text>
     </View>

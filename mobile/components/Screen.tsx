@@ -99,8 +99,10 @@ export function Screen({
           <View style={layout.fill}>{children}</View>
         )}
         {footer ? (
-          <View style={[layout.column, layout.tightStack, styles.footer]}>
-            {footer}
+          <View style={layout.divided}>
+            <View style={[layout.column, layout.tightStack, styles.footer]}>
+              {footer}
+            </View>
           </View>
         ) : null}
       </SafeAreaView>

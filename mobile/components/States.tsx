@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 const styles = StyleSheet.create({
   state: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 28 },
-  action: { marginTop: 8 },
+  action: { minWidth: 140, marginTop: 8 },
 });
 
 export function LoadingState(): ReactNode {
@@ -69,13 +69,22 @@ function ErrorState({
   const { t } = useTranslation();
   return (
     <View role="alert">
-      <EmptyState
-        icon={error.unanswered ? 'wifi-off' : 'alert-circle'}
-        tone="grey"
-        title={t('common.loadFailed')}
-        message={error.text}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
+      {error.code === 'not_found' ? (
+        <EmptyState
+          icon="search"
+          tone="grey"
+          title={t('common.notFound')}
+          message={t('common.notFoundHint')}
+        />
+      ) : (
+        <EmptyState
+          icon={error.unanswered ? 'wifi-off' : 'alert-circle'}
+          tone="grey"
+          title={t('common.loadFailed')}
+          message={error.text}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      )}
     </View>
   );
 }

@@ -20,6 +20,8 @@ const en = {
   offlineSince: 'Offline – last updated {{when}}',
   staleSince: 'Could not refresh – last updated {{when}}',
   loadFailed: 'This could not be loaded',
+  notFound: 'There is nothing at this address',
+  notFoundHint: 'The link may be incomplete, or meant for another account.',
   failure: {
     network: 'No connection. Check your network, then try again',
     timeout: 'The server took too long to answer. Try again',
@@ -68,6 +70,9 @@ const fr: typeof en = {
   offlineSince: 'Hors ligne – dernière mise à jour {{when}}',
   staleSince: 'Actualisation impossible – dernière mise à jour {{when}}',
   loadFailed: 'Le chargement a échoué',
+  notFound: 'Il n’y a rien à cette adresse',
+  notFoundHint:
+    'Le lien est peut-être incomplet, ou destiné à un autre compte.',
   failure: {
     network: 'Pas de connexion. Vérifiez votre réseau, puis réessayez',
     timeout: 'Le serveur a mis trop de temps à répondre. Réessayez',

@@ -114,7 +114,7 @@ const en = {
     chooseAnother: 'Choose another file',
     create: 'New',
     update: 'Updated',
-    unchanged: 'Unchanged',
+    unchanged: 'No change',
     problems: 'Problems',
     line: 'Line {{line}}',
     blocked:

@@ -33,6 +33,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  /** The second of a spread, which keeps to its end on a line of its own. */
+  atEnd: { marginLeft: 'auto' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   input: {

@@ -137,11 +137,15 @@ describe('a screen', () => {
     ).toBeVisible();
   });
 
-  test('drops what the server now refuses, and offers Retry', async () => {
+  test('drops what the server now refuses, and offers Retry only where it can help', async () => {
     await openStudentHome();
     server.on(routes.getOwnStudent, () => Promise.reject(refusal('not_found')));
     await wait(15_000);
     expect(screen.queryByText('€24.00')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+    server.on(routes.getOwnStudent, () => Promise.reject(noConnection()));
+    await wait(15_000);
     server.on(routes.getOwnStudent, aChild());
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     await settle();

@@ -22,9 +22,17 @@ export interface Format {
   date: (date: LocalDate, pattern?: string) => string;
   /** "Today", "Yesterday", or the weekday and date. */
   day: (date: LocalDate, today?: LocalDate) => string;
+  /** "January 2027", as a heading. */
+  month: (date: LocalDate) => string;
+  /** "4 Jan" or "4 Jan 2027", never split between lines. */
+  shortDate: (date: LocalDate, withYear?: boolean) => string;
   range: (range: DateRange) => string;
   time: (instant: string, timezone: string) => string;
 }
+
+// French writes days and months in lower case, except at the start of a heading.
+const capitalised = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
 
 export function useFormat(): Format {
   const { t } = useTranslation();
@@ -33,6 +41,8 @@ export function useFormat(): Format {
   return useMemo(() => {
     const date: Format['date'] = (day, pattern) =>
       formatDate(day, language, pattern);
+    const shortDate: Format['shortDate'] = (day, withYear) =>
+      date(day, withYear ? 'd MMM yyyy' : 'd MMM').replace(/ /g, '\u00a0');
     return {
       language,
       labels: labels[language],
@@ -44,12 +54,14 @@ export function useFormat(): Format {
         if (day === today) return t('common.today');
         if (shiftDays(day, 1) === today) return t('common.yesterday');
         const sameYear = day.slice(0, 4) === today?.slice(0, 4);
-        return date(day, sameYear ? 'EEEE d MMMM' : 'EEE d MMMM yyyy');
+        return capitalised(
+          date(day, sameYear ? 'EEEE d MMMM' : 'EEE d MMMM yyyy'),
+        );
       },
+      month: day => capitalised(date(day, 'LLLL yyyy')),
+      shortDate,
       range: ({ from, to }) =>
-        [...new Set([from, to])]
-          .map(day => date(day, 'd MMM yyyy'))
-          .join(' – '),
+        [...new Set([from, to])].map(day => shortDate(day, true)).join(' – '),
       time: localTimeAt,
     };
   }, [language, t]);

@@ -127,7 +127,7 @@ function Header(): ReactNode {
           aria-live="polite"
           style={layout.fill}
         >
-          {format.date(grid.month, 'LLLL yyyy')}
+          {format.month(grid.month)}
         </Text>
         <IconButton
           icon="chevron-right"

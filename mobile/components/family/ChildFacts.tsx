@@ -82,7 +82,7 @@ function Outlook({ child, onBlue }: Props): ReactNode {
       />
     );
   const isSoon = runsOutOn < shiftDays(child.today, 180);
-  const date = format.date(runsOutOn, isSoon ? 'd MMM' : 'd MMM yyyy');
+  const date = format.shortDate(runsOutOn, !isSoon);
   return (
     <Fact
       icon="calendar"

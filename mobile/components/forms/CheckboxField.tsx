@@ -10,6 +10,7 @@ import type { FieldProps } from './TextField';
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET },
+  field: { gap: 4 },
   box: { width: 24, height: 24, borderRadius: 6 },
 });
 
@@ -61,7 +62,7 @@ export function CheckboxField<Fields extends FieldValues>({
 }: Pick<FieldProps<Fields>, 'control' | 'name' | 'label'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <View>
+    <View style={styles.field}>
       <CheckboxRow
         label={label}
         value={Boolean(field.value)}

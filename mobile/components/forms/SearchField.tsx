@@ -1,6 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { textColors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { typeScale } from '../../styles/type';
@@ -9,7 +15,12 @@ import { Icon } from '../icons/Icon';
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { ...typeScale.body, color: textColors.primary, paddingLeft: 42 },
+  input: {
+    ...typeScale.body,
+    color: textColors.primary,
+    paddingLeft: 42,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
+  },
   filled: { paddingRight: 48 },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 4 },

@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
   invalid: { borderColor: textColors.red },
   multiline: { minHeight: 140, textAlignVertical: 'top' },
   withAccessory: { paddingRight: 56 },
+  currency: { paddingHorizontal: 8 },
   accessory: {
     position: 'absolute',
     top: 0,
@@ -139,7 +140,12 @@ export function AmountField<Fields extends FieldValues>({
       inputMode="decimal"
       autoComplete="off"
       accessory={
-        <Text variant="label" color="muted" allowFontScaling={false}>
+        <Text
+          variant="label"
+          color="muted"
+          allowFontScaling={false}
+          style={styles.currency}
+        >
           {currency}
         </Text>
       }

@@ -41,7 +41,7 @@ function DayHeading({
         {day.date ? format.day(day.date, today) : t('entries.pendingHeading')}
       </Text>
       {total !== '' && (
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" style={layout.atEnd}>
           {t('entries.dayTotal', { amount: total })}
         </Text>
       )}

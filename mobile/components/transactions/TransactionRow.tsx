@@ -35,7 +35,7 @@ function Remarks({ entry }: { entry: Transaction }): ReactNode {
     type === 'meal' &&
       mealDate &&
       mealDate !== entry.listedOn &&
-      t('entries.recordedLate', { date: format.date(mealDate, 'd MMM') }),
+      t('entries.recordedLate', { date: format.shortDate(mealDate) }),
   ].filter(note => typeof note === 'string');
   if (status === 'succeeded' && shortfall === 0 && notes.length === 0)
     return null;
@@ -107,7 +107,9 @@ export const TransactionRow = memo(
             <Text variant="strong">
               {transactionTitle(transaction, format.language)}
             </Text>
-            <EntryAmount entry={transaction} />
+            <View style={layout.atEnd}>
+              <EntryAmount entry={transaction} />
+            </View>
           </View>
           {showStudent && (
             <Text variant="small" color="secondary">
@@ -119,7 +121,7 @@ export const TransactionRow = memo(
               {how ? `${when} · ${how}` : when}
             </Text>
             {balanceAfter !== null && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" style={layout.atEnd}>
                 {t('entries.balanceAfter', {
                   amount: format.money(balanceAfter, currency),
                 })}

@@ -27,7 +27,7 @@ import { GUTTER } from '../../../styles/layout';
 import { useFormat } from '../../../utils/useFormat';
 
 const styles = StyleSheet.create({
-  calendar: { paddingHorizontal: 8, paddingTop: 8, gap: 4 },
+  calendar: { paddingHorizontal: 8, paddingTop: 8, gap: 10 },
   note: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });
 

@@ -38,7 +38,7 @@ export function SpendingSection({
     label: {
       day: format.date(from, 'EEEE d MMMM'),
       week: format.range({ from, to }),
-      month: format.date(from, 'LLLL yyyy'),
+      month: format.month(from),
     }[bucket],
     axisLabel: format.date(from, bucket === 'month' ? 'LLL' : 'd MMM'),
   }));

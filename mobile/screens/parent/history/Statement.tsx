@@ -137,9 +137,7 @@ function ChildStatement({
           />
           <View aria-live="polite" style={layout.fill}>
             <Text variant="heading" level={2} align="center">
-              {isMonth
-                ? format.date(range.from, 'LLLL yyyy')
-                : format.range(range)}
+              {isMonth ? format.month(range.from) : format.range(range)}
             </Text>
             <Text variant="small" color="muted" align="center">
               {fullName(child)}

@@ -94,6 +94,7 @@ export function ShareCard({
         )}
       </View>
       <Chips
+        stretch
         label={t('topup.amountsFor', who)}
         options={options}
         value={amount}
