@@ -48,10 +48,12 @@ function LastMeal({ child, onBlue }: Props): ReactNode {
       />
     );
   const isRecent = lastMeal.localDate > shiftDays(today, -180);
-  const day = format.date(
-    lastMeal.localDate,
-    isRecent ? 'EEE d MMM' : 'd MMM yyyy',
-  );
+  const day = [
+    isRecent && format.date(lastMeal.localDate, 'EEE'),
+    format.shortDate(lastMeal.localDate, !isRecent),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Fact
       icon="coffee"
