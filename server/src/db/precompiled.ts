@@ -38,17 +38,13 @@ function withSlots(argument: unknown, slots: Slot[]): unknown {
   return slots.at(-1);
 }
 
-/**
- * Builds a query once for each shape of arguments, since on a hot path building
- * costs more than running. `build` sees stand-ins: it may branch on booleans,
- * on what is undefined and on the length of arrays, and must pass every other
- * value to the query untouched.
- */
-export function precompiled<Args, Row>(
-  build: (db: Db, args: Args) => Compilable<Row>,
-): (db: Db, args: Args) => Promise<Row[]> {
+type Build<Args, Row> = (db: Db, args: Args) => Compilable<Row>;
+
+function compilerOf<Args, Row>(
+  build: Build<Args, Row>,
+): (db: Db, args: Args) => CompiledQuery<Row> {
   const queries = new LRUCache<string, CompiledQuery<Row>>({ max: 100 });
-  return async (db, args) => {
+  return (db, args) => {
     const values: unknown[] = [];
     const engine = db.getExecutor().adapter.constructor.name;
     const shape = engine + flatten(args, values);
@@ -60,7 +56,35 @@ export function precompiled<Args, Row>(
     const parameters = query.parameters.map(parameter =>
       parameter instanceof Slot ? values[parameter.index] : parameter,
     );
-    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
-    return rows;
+    return { ...query, parameters };
+  };
+}
+
+/**
+ * Builds a query once for each shape of arguments, since on a hot path building
+ * costs more than running. `build` sees stand-ins: it may branch on booleans,
+ * on what is undefined and on the length of arrays, and must pass every other
+ * value to the query untouched.
+ */
+export function precompiled<Args, Row>(
+  build: Build<Args, Row>,
+): (db: Db, args: Args) => Promise<Row[]> {
+  const compile = compilerOf(build);
+  return async (db, args) => (await db.executeQuery(compile(db, args))).rows;
+}
+
+export type Write = CompiledQuery & { canWait: true };
+
+/**
+ * The same, for a statement whose answer nobody reads. In a transaction it may
+ * wait to be sent with the next one, which then fails in its place.
+ */
+export function precompiledWrite<Args>(
+  build: Build<Args, unknown>,
+): (db: Db, args: Args) => Promise<void> {
+  const compile = compilerOf(build);
+  return async (db, args) => {
+    const write: Write = { ...compile(db, args), canWait: true };
+    await db.executeQuery(write);
   };
 }

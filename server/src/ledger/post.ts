@@ -5,7 +5,7 @@ import {
 } from '@cafeteria/contract';
 import { sql } from 'kysely';
 import { studentLabels, type StudentLabel } from '../access/reach';
-import { precompiled } from '../db/precompiled';
+import { precompiledWrite } from '../db/precompiled';
 import type { TransactionRow } from '../db/schema';
 import { present, Refusal } from '../platform/errors';
 import { chunks } from '../platform/lists';
@@ -77,7 +77,7 @@ export function unpostedRow(
 }
 
 /** A pending top-up keeps its row and id. The database refuses to post one twice. */
-export const writeEntries = precompiled((db, rows: TransactionRow[]) =>
+export const writeEntries = precompiledWrite((db, rows: TransactionRow[]) =>
   db
     .insertInto('transactions')
     .values(rows)
@@ -119,7 +119,7 @@ export async function restateUnposted(
 
 type Standing = [id: string, ...numbers: number[]];
 
-const writeBalances = precompiled((db, standings: Standing[]) => {
+const writeBalances = precompiledWrite((db, standings: Standing[]) => {
   const rows = standings.map(
     ([id, ...numbers]) =>
       sql`(${id}, ${sql.join(numbers.map(number => sql`cast(${number} as bigint)`))})`,

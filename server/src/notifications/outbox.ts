@@ -1,6 +1,6 @@
 import { DAY_MS, type Language } from '@cafeteria/contract';
 import { forEachDueBatch, nextTryAt } from '../db/dueWork';
-import { precompiled } from '../db/precompiled';
+import { precompiledWrite } from '../db/precompiled';
 import type { Tables } from '../db/schema';
 import { newId } from '../platform/random';
 import type { Services } from '../services';
@@ -30,7 +30,7 @@ interface QueuedMail extends Mail {
 
 const RETRY_MINIMUM_MS = 5000;
 
-const insertMail = precompiled((db, rows: Tables['outbox'][]) =>
+const insertMail = precompiledWrite((db, rows: Tables['outbox'][]) =>
   db.insertInto('outbox').values(rows),
 );
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@cafeteria/contract';
 import { count } from '../access/limits';
 import { nextTryAt } from '../db/dueWork';
-import { precompiled } from '../db/precompiled';
+import { precompiled, precompiledWrite } from '../db/precompiled';
 import type { TopupRow, WebhookRow } from '../db/schema';
 import { transact } from '../db/transact';
 import { lockAccounts } from '../ledger/accounts';
@@ -40,7 +40,7 @@ const updateIfUnchanged = precompiled(
       .returning('id'),
 );
 
-const rescheduleWebhook = precompiled(
+const rescheduleWebhook = precompiledWrite(
   (db, { id, dueAt }: Pick<WebhookRow, 'id' | 'dueAt'>) =>
     db.updateTable('webhooks').set({ dueAt }).where('id', '=', id),
 );

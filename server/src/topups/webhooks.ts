@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { precompiled } from '../db/precompiled';
+import { precompiled, precompiledWrite } from '../db/precompiled';
 import { toBit, type WebhookRow } from '../db/schema';
 import { transact } from '../db/transact';
 import { Refusal } from '../platform/errors';
@@ -22,7 +22,7 @@ const selectByPayment = precompiled(
 );
 
 // A repeat is settled again: that is harmless, and it is how an admin's resend works.
-const storeWebhook = precompiled((db, webhook: WebhookRow) =>
+const storeWebhook = precompiledWrite((db, webhook: WebhookRow) =>
   db
     .insertInto('webhooks')
     .values(webhook)
