@@ -109,6 +109,19 @@ test('problems are given by line, and then nothing is imported', async () => {
   expect([body.created, await students()]).toEqual([0, []]);
 });
 
+test('only a role known to be an adult’s leaves a row out', () => {
+  const roles = ['Students', 'Étudiante', '', 'siteAdministrator', 'Prefect'];
+  const rows = roles.map((role, id) => `${id},Ada,Byron,4A,${role}`);
+  const { pupils, problems } = readPupils(
+    Buffer.from(['ID,First name,Last name,Class,Role', ...rows].join('\n')),
+    'en',
+  );
+  expect(pupils.map(pupil => pupil.externalId)).toEqual(['0', '1', '2']);
+  expect(problems).toMatchObject([
+    { line: 6, message: expect.stringContaining('"Prefect" is not known') },
+  ]);
+});
+
 test('a known id under another name waits for the admin, and lost zeros never make a twin', async () => {
   const { upload, students } = await office();
   await upload(`${HEADER}00042,Zoë,Kern,3B,,5.00\n7,Sam,Holt,4A,,`);

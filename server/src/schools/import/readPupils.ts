@@ -21,13 +21,15 @@ const pupil = studentFields.extend({
 export type Pupil = z.output<typeof pupil> & { line: number };
 export type Problem = ImportResult['problems'][number];
 
-const PUPIL_ROLES = ['', 'student', 'pupil', 'eleve'];
+const PUPIL_ROLE = /^((student|pupil|learner|eleve|etudiante?)s?)?$/;
+const ADULT_ROLE =
+  /^((district|site|system)? ?admin(istrator)?|aide|counsell?or|guardian|parent|principal|proctor|relative|staff|teacher|enseignante?|personnel|professeure?|responsable)s?$/;
 
 /** OneRoster lists mix in adults, and mark leavers. */
-function isPupil({ cells }: TableRow): boolean {
+function isLeftOut({ cells, fault }: TableRow): boolean {
   return (
-    PUPIL_ROLES.includes(fold(cells.role)) &&
-    fold(cells.status) !== 'tobedeleted'
+    !fault &&
+    (ADULT_ROLE.test(fold(cells.role)) || fold(cells.status) === 'tobedeleted')
   );
 }
 
@@ -38,6 +40,8 @@ function readRow(
 ): Pupil | string {
   const say = words[language];
   if (fault) return say[fault];
+  if (!PUPIL_ROLE.test(fold(cells.role)))
+    return say.unknownRole(cells.role.slice(0, 60));
   if (/^\d[.,]\d+E\+\d+$/i.test(cells.externalId))
     return say.roundedId(cells.externalId);
   let { firstName, lastName } = cells;
@@ -74,9 +78,7 @@ export function readPupils(
   const pupils: Pupil[] = [];
   const problems: Problem[] = [];
   const lineOfId = new Map<string, number>();
-  for (const row of readTable(bytes).filter(
-    each => each.fault ?? isPupil(each),
-  )) {
+  for (const row of readTable(bytes).filter(each => !isLeftOut(each))) {
     const { line } = row;
     const read = readRow(row, language);
     const earlier = lineOfId.get(row.cells.externalId);

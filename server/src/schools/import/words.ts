@@ -16,6 +16,8 @@ const en = {
     'This row has more cells than the header. Put a value that holds the separator in quotes',
   oneName: (name: string): string =>
     `Write "${name}" as "Last name, First name", or give each its own column`,
+  unknownRole: (role: string): string =>
+    `The role "${role}" is not known. Write "student" or "staff"`,
   roundedId: (id: string): string =>
     `A spreadsheet has rounded the id to ${id}. Export the list again, with ids as text`,
   repeatedId: (id: string, line: number): string =>
@@ -45,6 +47,8 @@ const fr: typeof en = {
     'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets toute valeur qui contient le séparateur',
   oneName: name =>
     `Écrivez « ${name} » sous la forme « Nom, Prénom », ou sur deux colonnes`,
+  unknownRole: role =>
+    `Le rôle « ${role} » est inconnu. Écrivez « élève » ou « personnel »`,
   roundedId: id =>
     `Un tableur a arrondi l’identifiant en ${id}. Exportez à nouveau la liste, avec les identifiants en texte`,
   repeatedId: (id, line) =>
