@@ -96,7 +96,7 @@ test('problems are given by line, and then nothing is imported', async () => {
   expect(
     body.problems.map(({ line, message }) => `${line} ${message}`),
   ).toEqual([
-    '5 The id 1 is also on line 2',
+    '5 The ID 1 is also on line 2',
     expect.stringMatching(/^6 First name is empty/),
     '7 The card c1 belongs to another student',
     expect.stringMatching(

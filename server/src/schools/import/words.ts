@@ -19,15 +19,15 @@ const en = {
   unknownRole: (role: string): string =>
     `The role "${role}" is not known. Write "student" or "staff"`,
   roundedId: (id: string): string =>
-    `A spreadsheet has rounded the id to ${id}. Export the list again, with ids as text`,
+    `A spreadsheet has rounded the ID to ${id}. Export the list again, with IDs as text`,
   repeatedId: (id: string, line: number): string =>
-    `The id ${id} is also on line ${line}`,
+    `The ID ${id} is also on line ${line}`,
   repeatedCard: (card: string): string =>
     `The card ${card} belongs to another student`,
   lostZeros: (id: string, known: string): string =>
-    `This student is known as ${known}, not ${id}. A spreadsheet may have dropped the zeros: correct the id`,
+    `This student is known as ${known}, not ${id}. A spreadsheet may have dropped the zeros: correct the ID`,
   nameChanged: (id: string, known: string, given: string): string =>
-    `The id ${id} belongs to ${known}, but this row says ${given}. Confirm the change of name, or correct the id`,
+    `The ID ${id} belongs to ${known}, but this row says ${given}. Confirm the change of name, or correct the ID`,
 };
 
 const fr: typeof en = {
