@@ -65,7 +65,10 @@ export const serviceSettings = officeSettings.extend({
       ),
     )
     .optional(),
-  WORKERS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
+  // The spare core is for the database, or for Node's own background threads.
+  WORKERS: wholeNumber(1, 64).default(
+    Math.max(1, Math.min(availableParallelism() - 1, 4)),
+  ),
 });
 export type ServiceSettings = z.output<typeof serviceSettings>;
 

@@ -7,6 +7,7 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -22,7 +23,7 @@ export interface Vault {
   digest(purpose: string, text: string): string;
   /** A readable token that cannot be forged or used for another purpose. */
   sign(purpose: string, claims: object): string;
-  verify<T>(purpose: string, token: string): T | undefined;
+  verify<T>(purpose: string, token: string): Readonly<T> | undefined;
 }
 
 export function sameSecret(a: string, b: string): boolean {
@@ -40,6 +41,9 @@ export function createVault(secretKey: string): Vault {
     createHmac('sha256', digestKey)
       .update(`${purpose}\n${text}`)
       .digest('base64url');
+
+  // An access token comes back with every poll. Only true ones are kept.
+  const verified = new LRUCache<string, object>({ max: 10_000 });
 
   return {
     fileKey: derive('file').toString('hex'),
@@ -70,10 +74,15 @@ export function createVault(secretKey: string): Vault {
       return `${body}.${digest(purpose, body)}`;
     },
     verify<T>(purpose: string, token: string) {
-      const [body = ''] = token.split('.');
-      if (!sameSecret(token, `${body}.${digest(purpose, body)}`))
-        return undefined;
-      return JSON.parse(Buffer.from(body, 'base64url').toString()) as T;
+      const key = `${purpose}\n${token}`;
+      if (!verified.has(key)) {
+        const [body = ''] = token.split('.');
+        if (!sameSecret(token, `${body}.${digest(purpose, body)}`))
+          return undefined;
+        const claims = Buffer.from(body, 'base64url').toString();
+        verified.set(key, JSON.parse(claims) as object);
+      }
+      return verified.get(key) as T;
     },
   };
 }
