@@ -85,6 +85,10 @@ test('Register still asks after a submission that got no answer', async () => {
   expect(server.requestsTo(routes.register)).toHaveLength(1);
   await press('Back');
   expect(question()).toBeVisible();
+  await press('Keep editing');
+  await type('Your name', 'Patricia');
+  await press('Back');
+  expect(question()).toBeVisible();
 });
 
 describe('a save that answers late', () => {

@@ -1,5 +1,5 @@
 import { routes } from '@cafeteria/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -24,16 +24,22 @@ export function Register(): ReactNode {
     password: '',
     consent: false,
   });
+  const askForCode = useChallenge();
+  const [sent, setSent] = useState(false);
   const save = useSave(
     (fields: z.output<typeof schema>) =>
       call(routes.register, {
         body: { ...fields, language: currentLanguage() },
       }),
-    { form, onSuccess: useChallenge() },
+    {
+      form,
+      onSuccess(challenge, fields) {
+        setSent(true);
+        askForCode(challenge, fields);
+      },
+    },
   );
-  const { isDirty, isSubmitSuccessful } = form.formState;
-  // To the form, a submission that never reached the server is a success too.
-  useDiscardGuard(isDirty && (!isSubmitSuccessful || save.error !== null));
+  useDiscardGuard(form.formState.isDirty && !sent);
 
   return (
     <Screen title={t('auth.register.title')}>
